@@ -1,0 +1,6 @@
+/** Storage that stays on this device and can outlive a reinstall. A failed read rejects. */
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
