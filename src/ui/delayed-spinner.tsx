@@ -1,0 +1,46 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { ColorName } from './theme/colors';
+import { useTheme } from './theme/theme';
+import { durationsMs, sizes } from './theme/tokens';
+
+interface DelayedSpinnerProps {
+  color?: ColorName;
+  /** Shows a large spinner in the centre of the remaining space. */
+  shouldFill?: boolean;
+}
+
+/** Stays invisible at first, so that a quick load does not flash. */
+export function DelayedSpinner({
+  color = 'textSecondary',
+  shouldFill = false,
+}: DelayedSpinnerProps): ReactElement {
+  const { colors } = useTheme();
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), durationsMs.loadingDelay);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View style={[styles.container, shouldFill && styles.fill]}>
+      {isVisible && (
+        <ActivityIndicator
+          aria-label="Loading"
+          color={colors[color]}
+          size={shouldFill ? 'large' : 'small'}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    minWidth: sizes.icon,
+    minHeight: sizes.icon,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  fill: { flexGrow: 1 },
+});

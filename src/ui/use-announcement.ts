@@ -1,0 +1,13 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has the screen reader speak `text` each time it changes after the first render. */
+export function useAnnouncement(text: string | null): void {
+  const previousText = useRef(text);
+  useEffect(() => {
+    if (text !== null && text !== previousText.current) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+    previousText.current = text;
+  }, [text]);
+}
