@@ -1,0 +1,134 @@
+import { File, type FileHandle, FileMode, Paths } from 'expo-file-system';
+
+import type { Clock } from '../../domain/ports/clock';
+import type { DigestAlgorithm } from '../../domain/ports/cryptography';
+import type { ByteRange, FileInfo, FileStore } from '../../domain/ports/file-store';
+import {
+  createParentDirectory,
+  deleteIfPresent,
+  getCacheDirectory,
+  getCacheFile,
+} from './cache-files';
+import { computeFileDigest } from './compute-file-digest';
+import { detectStorageFull } from './detect-storage-full';
+import { moveToCache } from './relocate-file';
+
+/** Android allocates each read on the Java heap. */
+const COPY_CHUNK_BYTE_COUNT = 2 * 1024 * 1024;
+/** Each entry of a listing costs a synchronous native call. */
+const ENTRIES_PER_TASK = 100;
+
+async function runWithHandle<Result>(
+  file: File,
+  mode: FileMode,
+  operation: (handle: FileHandle) => Promise<Result>,
+): Promise<Result> {
+  const handle = file.open(mode);
+  try {
+    return await operation(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+/**
+ * Writes through a handle. On iOS, `File.write` appends with a Foundation method that raises an
+ * uncatchable exception when the volume is full.
+ */
+async function createAndWrite(path: string, mode: FileMode, bytes: Uint8Array): Promise<void> {
+  const file = getCacheFile(path);
+  await detectStorageFull(bytes.length, async () => {
+    if (!file.exists) {
+      createParentDirectory(file);
+      file.create();
+    }
+    await runWithHandle(file, mode, (handle) => handle.writeBytes(bytes));
+  });
+}
+
+export class ExpoFileStore implements FileStore {
+  constructor(private readonly clock: Clock) {}
+
+  getUri(path: string): string {
+    return getCacheFile(path).uri;
+  }
+
+  async getByteCount(path: string): Promise<number | null> {
+    const file = getCacheFile(path);
+    return file.exists ? file.size : null;
+  }
+
+  async readBytes(path: string, range?: ByteRange): Promise<Uint8Array> {
+    const file = getCacheFile(path);
+    if (!range) return file.bytes();
+    return runWithHandle(file, FileMode.ReadOnly, (handle) => {
+      handle.offset = range.offset;
+      return handle.readBytes(range.byteCount);
+    });
+  }
+
+  writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+    return createAndWrite(path, FileMode.Truncate, bytes);
+  }
+
+  appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+    return createAndWrite(path, FileMode.Append, bytes);
+  }
+
+  async appendFile(path: string, sourcePath: string, range?: ByteRange): Promise<void> {
+    await runWithHandle(getCacheFile(sourcePath), FileMode.ReadOnly, async (source) => {
+      source.offset = range?.offset ?? 0;
+      let remainingByteCount = range?.byteCount ?? Infinity;
+      let chunk: Uint8Array;
+      do {
+        chunk = await source.readBytes(Math.min(remainingByteCount, COPY_CHUNK_BYTE_COUNT));
+        await this.appendBytes(path, chunk);
+        remainingByteCount -= chunk.length;
+      } while (chunk.length > 0 && remainingByteCount > 0);
+    });
+  }
+
+  async overwriteBytes(path: string, offset: number, bytes: Uint8Array): Promise<void> {
+    const file = getCacheFile(path);
+    // Android would create the file when it opens the handle.
+    if (!file.exists) throw new Error(`Cannot overwrite bytes of the missing file "${path}"`);
+    await detectStorageFull(bytes.length, () =>
+      runWithHandle(file, FileMode.ReadWrite, (handle) => {
+        handle.offset = offset;
+        return handle.writeBytes(bytes);
+      }),
+    );
+  }
+
+  async computeDigest(algorithm: DigestAlgorithm, path: string): Promise<string> {
+    return computeFileDigest(algorithm, getCacheFile(path));
+  }
+
+  async moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+    await moveToCache(getCacheFile(sourcePath), destinationPath);
+  }
+
+  async deletePath(path: string): Promise<void> {
+    const directory = getCacheDirectory(path);
+    deleteIfPresent(directory.exists ? directory : getCacheFile(path));
+  }
+
+  async listFiles(directoryPath: string): Promise<FileInfo[]> {
+    const directory = getCacheDirectory(directoryPath);
+    if (!directory.exists) return [];
+
+    const fileInfos: FileInfo[] = [];
+    const files = directory.list().filter((entry) => entry instanceof File);
+    for (const [index, file] of files.entries()) {
+      if (index % ENTRIES_PER_TASK === 0) await this.clock.yieldToEventLoop();
+      const { exists, size = 0, modificationTime = 0 } = file.info();
+      if (exists)
+        fileInfos.push({ name: file.name, byteCount: size, modifiedAtMs: modificationTime });
+    }
+    return fileInfos;
+  }
+
+  async getFreeByteCount(): Promise<number> {
+    return Paths.availableDiskSpace;
+  }
+}
