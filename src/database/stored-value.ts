@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+
+import type { LocalDatabase } from './local-database';
+import { createUpsertStatement, type SqlStatement } from './sql-statement';
+import type { StoredValueRow } from './tables/stored-values';
+
+/** One JSON value in the database, such as the settings. */
+export class StoredValue<Value> {
+  constructor(
+    private readonly key: string,
+    private readonly schema: v.GenericSchema<unknown, Value>,
+    private readonly defaultValue: Value,
+  ) {}
+
+  async read(database: LocalDatabase): Promise<Value> {
+    const [row] = await database.selectRows<StoredValueRow>(
+      'select json from stored_values where id = ?',
+      [this.key],
+    );
+    return row ? v.parse(this.schema, JSON.parse(row.json)) : this.defaultValue;
+  }
+
+  write(database: LocalDatabase, value: Value): Promise<void> {
+    return database.executeStatements([this.createWriteStatement(value)]);
+  }
+
+  /** For a write that must share a transaction with others. */
+  createWriteStatement(value: Value): SqlStatement {
+    return createUpsertStatement('stored_values', [{ id: this.key, json: JSON.stringify(value) }]);
+  }
+}
