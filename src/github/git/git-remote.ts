@@ -1,0 +1,113 @@
+import type { Repository } from '../../domain/ports/code-host';
+import type { CodeHostError } from '../../domain/ports/code-host-error';
+import type { HttpResponse, TransferOptions } from '../../domain/ports/http-transport';
+import type { GitHubServices } from '../github-services';
+import type { AuthorizedHttpClient } from '../http/authorized-http-client';
+import { createRejectionError } from '../http/classify-response';
+import type { GitHubRequest } from '../http/send-request';
+import { withScratchDirectory } from '../with-scratch-directory';
+import { ByteReader } from './byte-reader';
+import type { ObjectFiles } from './object-file';
+import { PackReader } from './pack-reader';
+import type { FinishedPack } from './pack-writer';
+import { encodePushCommand, parsePushReport } from './receive-pack';
+import { TimeSlicer } from './time-slicer';
+import {
+  encodeFetchRequest,
+  encodeListRefsRequest,
+  openFetchedPack,
+  parseListRefsResponse,
+} from './upload-pack';
+
+export interface BranchUpdate {
+  oldId: string | null;
+  newId: string;
+  pack: FinishedPack;
+}
+
+type GitTransfer = Omit<GitHubRequest, 'operation' | 'method' | 'url' | 'headers'>;
+
+/** The default branch of one repository over git smart HTTP, which the REST quota omits. */
+export class GitRemote {
+  private readonly url: string;
+  private readonly refName: string;
+
+  constructor(
+    private readonly services: GitHubServices,
+    private readonly httpClient: AuthorizedHttpClient,
+    { owner, name, defaultBranch }: Repository,
+  ) {
+    const path = [owner.login, `${name}.git`].map(encodeURIComponent).join('/');
+    this.url = `${services.hosts.webOrigin}/${path}`;
+    this.refName = `refs/heads/${defaultBranch}`;
+  }
+
+  /** `ls-refs` is a POST, which no cache answers, and it works on a read-only repository. */
+  async getHeadId(signal?: AbortSignal): Promise<string | null> {
+    const body = encodeListRefsRequest(this.refName);
+    const response = await this.callService('git-upload-pack', { body, signal });
+    return parseListRefsResponse(response.body, this.refName);
+  }
+
+  /**
+   * Fetches `objectIds`, and the trees below a commit or tree, in one request. The object files
+   * exist until `useObjects` settles, and it may move them.
+   */
+  async fetchObjects<Result>(
+    objectIds: string[],
+    { signal, onProgress }: TransferOptions,
+    useObjects: (objects: ObjectFiles) => Promise<Result>,
+  ): Promise<Result> {
+    if (objectIds.length === 0) return useObjects(new Map());
+    const { fileStore, clock } = this.services;
+    const body = encodeFetchRequest([...new Set(objectIds)]);
+
+    return withScratchDirectory(this.services, async (directoryPath) => {
+      const destinationPath = `${directoryPath}/response`;
+      await this.callService('git-upload-pack', { body, destinationPath, signal, onProgress });
+      const pack = await openFetchedPack(ByteReader.fromFile(fileStore, destinationPath));
+      const timeSlicer = new TimeSlicer(clock, signal);
+      const objects = await new PackReader(this.services, directoryPath, timeSlicer).unpack(pack);
+      return useObjects(objects);
+    });
+  }
+
+  /** Returns null when the branch was updated, else the server's refusal as a `rejected` error. */
+  pushPack(
+    { oldId, newId, pack }: BranchUpdate,
+    options: TransferOptions,
+  ): Promise<CodeHostError | null> {
+    const { fileStore } = this.services;
+    return withScratchDirectory(this.services, async (directoryPath) => {
+      // The pack needs a file of its own, because its checksum must not cover the command.
+      const sourcePath = `${directoryPath}/request`;
+      await fileStore.writeBytes(sourcePath, encodePushCommand(this.refName, oldId, newId));
+      await fileStore.appendFile(sourcePath, pack.path);
+      await fileStore.appendBytes(sourcePath, pack.checksum);
+
+      const response = await this.callService('git-receive-pack', { ...options, sourcePath });
+      const report = await parsePushReport(response.body, this.refName);
+      return report.isAccepted ? null : createRejectionError('The push was refused', report.text);
+    });
+  }
+
+  private callService(
+    service: 'git-upload-pack' | 'git-receive-pack',
+    transfer: GitTransfer,
+  ): Promise<HttpResponse> {
+    return this.httpClient.send({
+      ...transfer,
+      operation: service,
+      authorizationScheme: 'Basic',
+      // GitHub answers a slow or interrupted transfer with 400, and a retry can succeed.
+      transientStatuses: [400],
+      method: 'POST',
+      url: `${this.url}/${service}`,
+      headers: {
+        Accept: `application/x-${service}-result`,
+        'Content-Type': `application/x-${service}-request`,
+        ...(service === 'git-upload-pack' && { 'Git-Protocol': 'version=2' }),
+      },
+    });
+  }
+}
