@@ -14,6 +14,8 @@ interface FormScreenProps {
   footer?: ReactNode;
   /** For a screen of `ListSection` cards, which also has narrower margins. */
   isGrouped?: boolean;
+  /** The tab bar already covers the bottom inset. */
+  isAboveTabBar?: boolean;
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function FormScreen({
   header,
   footer,
   isGrouped = false,
+  isAboveTabBar = false,
   children,
 }: FormScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -29,9 +32,10 @@ export function FormScreen({
   const isLargeText = useIsLargeText();
   const isFooterFixed =
     Boolean(footer) && !isLargeText && height >= MIN_WINDOW_HEIGHT_FOR_FIXED_FOOTER;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const columnStyle = [styles.column, { paddingHorizontal: isGrouped ? spacing.lg : spacing.xl }];
   const footerView = (
-    <View style={[columnStyle, styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
+    <View style={[columnStyle, styles.footer, { paddingBottom: bottomInset + spacing.lg }]}>
       {footer}
     </View>
   );

@@ -13,6 +13,8 @@ export const LIGHT_COLORS = {
   background: '#FFFFFF',
   backgroundGrouped: '#F3F4F5',
   surface: '#FFFFFF',
+  /** A card on `background`. */
+  surfaceSunken: '#F3F4F5',
   surfaceMuted: '#E9EBED',
   surfaceInverse: '#26292D',
   accentContainer: '#DDF1F2',
@@ -38,6 +40,7 @@ export const DARK_COLORS: Colors = {
   background: '#000000',
   backgroundGrouped: '#000000',
   surface: '#17191C',
+  surfaceSunken: '#17191C',
   surfaceMuted: '#26292D',
   surfaceInverse: '#E9EBED',
   accentContainer: '#0C3236',

@@ -1,0 +1,1 @@
+export { BackupSettingsScreen as default } from '../screens/backup-settings/backup-settings-screen';

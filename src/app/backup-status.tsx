@@ -1,0 +1,1 @@
+export { BackupStatusScreen as default } from '../screens/backup-status/backup-status-screen';

@@ -1,0 +1,1 @@
+export { PhoneAlbumsScreen as default } from '../screens/phone-albums/phone-albums-screen';

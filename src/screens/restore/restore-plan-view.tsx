@@ -1,0 +1,90 @@
+import { useQuery } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Cloud from 'lucide-react-native/icons/cloud';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import type { RestoreScope } from '../../domain/restore/restore-engine';
+import { BackHeader } from '../../ui/back-header';
+import { DelayedSpinner } from '../../ui/delayed-spinner';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import { describeFailure } from '../shell/describe-failure';
+import { useApp } from '../shell/use-app';
+import { useLiveQuery } from '../shell/use-live-query';
+import { RestorePlanForm } from './restore-plan-form';
+
+interface RestorePlanViewProps {
+  scope: RestoreScope;
+  onStart: () => void;
+}
+
+export function RestorePlanView({ scope, onStart }: RestorePlanViewProps): ReactElement {
+  const { cloudLibrary, library, restore, services } = useApp();
+  const { hasIndex, failure: syncFailure } = useStore(cloudLibrary.state);
+  const { data: totals } = useLiveQuery(library.browser.queryCloudTotals());
+  const {
+    data: plan,
+    isError,
+    refetch,
+  } = useQuery({
+    // The totals change when a sync brings new items, which the plan must then include.
+    queryKey: ['restorePlan', scope, totals],
+    queryFn: () => restore.planRestore(scope),
+    enabled: hasIndex && totals !== undefined,
+    gcTime: 0,
+  });
+
+  if (plan && plan.itemCount > 0)
+    return <RestorePlanForm scope={scope} plan={plan} onStart={onStart} />;
+
+  function renderPlaceholder(): ReactElement {
+    if (!hasIndex && syncFailure) {
+      return (
+        <EmptyState
+          icon={syncFailure.kind === 'unreachable' ? WifiOff : CircleAlert}
+          tone="error"
+          title="Couldn't load your library"
+          message={describeFailure(syncFailure, services.clock)}
+          actions={[{ label: 'Try again', onPress: () => void cloudLibrary.refresh() }]}
+        />
+      );
+    }
+    if (isError) {
+      return (
+        <EmptyState
+          icon={CircleAlert}
+          tone="error"
+          title="Couldn't prepare the restore"
+          actions={[{ label: 'Try again', onPress: () => void refetch() }]}
+        />
+      );
+    }
+    if (!plan) return <DelayedSpinner shouldFill />;
+    if (plan.onPhoneItemCount > 0) {
+      return (
+        <EmptyState
+          icon={CloudCheck}
+          title="Nothing to restore"
+          message="This phone already has all of these photos and videos."
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon={Cloud}
+        title="Nothing backed up yet"
+        message="Once photos are backed up, you can bring them back to any phone from here."
+      />
+    );
+  }
+
+  return (
+    <Screen isGrouped>
+      <BackHeader title="Restore" />
+      {renderPlaceholder()}
+    </Screen>
+  );
+}
