@@ -40,3 +40,11 @@ export class LoopbackServer {
     await closed;
   }
 }
+
+/** Returns `preferredPort` when it is free, and otherwise a port that the system chooses. */
+export async function findFreePort(preferredPort = 0): Promise<number> {
+  const server = await LoopbackServer.start(preferredPort).catch(() => LoopbackServer.start());
+  const { port } = server;
+  await server.close();
+  return port;
+}

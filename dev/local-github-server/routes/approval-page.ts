@@ -26,6 +26,7 @@ const STYLE = `
   h1 { font-size: 22px; line-height: 1.3; }
   p, footer { color: var(--muted); }
   footer { font-size: 13px; }
+  h1, footer { text-wrap: balance; }
   label { margin-top: 8px; font-size: 14px; font-weight: 600; }
   input, button { width: 100%; min-height: 48px; border: 1px solid var(--border); border-radius: 8px; color: inherit; }
   input {

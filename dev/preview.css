@@ -1,0 +1,41 @@
+/*
+ * Navigators hide a covered screen with `display: none`. FlashList then measures 0 × 0 and mounts
+ * every cell, which freezes the page.
+ */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* A phone has no permanent scroll bar, no outline around a text field and no selectable labels. */
+* {
+  scrollbar-width: none;
+}
+
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+body {
+  -webkit-font-smoothing: antialiased;
+  -webkit-tap-highlight-color: transparent;
+  user-select: none;
+}
+
+.preview-notice {
+  max-width: 260px;
+  padding: 24px;
+  border: 0;
+  border-radius: 16px;
+  outline: none;
+  font:
+    16px/1.4 Roboto,
+    system-ui,
+    sans-serif;
+  text-align: center;
+}
+
+.preview-notice::backdrop {
+  background: rgb(0 0 0 / 60%);
+}
