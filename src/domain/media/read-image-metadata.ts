@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { ImageSize } from '../ports/image-processor';
-import type { BufferedFileReader } from './buffered-file-reader';
+import { createDataView, type BufferedFileReader } from './buffered-file-reader';
 import { isOpaqueStillImage } from './is-opaque-still-image';
 import type { MediaFormat } from './media-format';
 import {
@@ -10,12 +10,15 @@ import {
   type GpsPosition,
   type MediaMetadata,
 } from './media-metadata';
+import { readAscii } from './read-ascii';
 import { readImageTags, type ImageTags, type TagGroup } from './read-image-tags';
 import { parseRecordedTime, type RecordedTime } from './recorded-time';
 
 const TRANSPOSED_ORIENTATIONS: unknown[] = [5, 6, 7, 8];
 const TRANSPOSED_ROTATIONS: unknown[] = [90, 270];
 const PREVIEW_SUBFILE_TYPE = 1;
+const WEBP_HEADER_BYTE_COUNT = 30;
+const WEBP_DIMENSION_MASK = 0x3fff;
 
 const unsignedSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 const rationalSchema = v.strictTuple([unsignedSchema, unsignedSchema]);
@@ -62,13 +65,27 @@ function getSize({ container, exif }: ImageTags, format: MediaFormat): ImageSize
     format === 'heic' || format === 'avif'
       ? TRANSPOSED_ROTATIONS.includes(container.Rotation?.value)
       : TRANSPOSED_ORIENTATIONS.includes(exif.Orientation?.value);
-  if (format === 'tif') {
-    if (exif.SubfileType?.value === PREVIEW_SUBFILE_TYPE) return null;
-    return createDisplayedSize(exif.ImageWidth?.value, exif.ImageLength?.value, isTransposed);
-  }
+  if (container.SubfileType?.value === PREVIEW_SUBFILE_TYPE) return null;
   const width = container['Image Width'] ?? container.ImageWidth;
-  const height = container['Image Height'] ?? container.ImageHeight;
+  const height = container['Image Height'] ?? container.ImageHeight ?? container.ImageLength;
   return createDisplayedSize(width?.value, height?.value, isTransposed);
+}
+
+/** exifreader reports the size only of a WebP in the extended format. */
+async function readSimpleWebpSize(file: BufferedFileReader): Promise<ImageSize | null> {
+  const header = await file.readBytes(0, WEBP_HEADER_BYTE_COUNT);
+  if (header.length < WEBP_HEADER_BYTE_COUNT) return null;
+  const view = createDataView(header);
+  const chunkType = readAscii(header, 12, 4);
+  if (chunkType === 'VP8L') {
+    const bits = view.getUint32(21, true);
+    const width = (bits & WEBP_DIMENSION_MASK) + 1;
+    return { width, height: ((bits >>> 14) & WEBP_DIMENSION_MASK) + 1 };
+  }
+  const [width, height] = [26, 28].map(
+    (offset) => view.getUint16(offset, true) & WEBP_DIMENSION_MASK,
+  );
+  return chunkType === 'VP8 ' ? createDisplayedSize(width, height, false) : null;
 }
 
 export async function readImageMetadata(
@@ -80,7 +97,7 @@ export async function readImageMetadata(
   const { exif, isComplete } = tags;
   return {
     format: format === 'tif' && exif.DNGVersion ? 'dng' : format,
-    size: getSize(tags, format),
+    size: getSize(tags, format) ?? (format === 'webp' ? await readSimpleWebpSize(file) : null),
     durationSec: null,
     recordedTime: getRecordedTime(exif),
     gps: getGpsPosition(exif),

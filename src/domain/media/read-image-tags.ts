@@ -2,7 +2,7 @@ import { createReader, errors } from 'exifreader/core';
 import { avif, gif, heic, jpeg, png, tiff, webp } from 'exifreader/formats';
 import * as exifTags from 'exifreader/tags/exif';
 
-import type { BufferedFileReader } from './buffered-file-reader';
+import { createDataView, type BufferedFileReader } from './buffered-file-reader';
 import type { MediaFormat } from './media-format';
 import { readAscii } from './read-ascii';
 
@@ -11,10 +11,13 @@ const INITIAL_PREFIX_BYTE_COUNT = 256 * 1024;
 const MAX_PREFIX_BYTE_COUNT = 4 * 1024 * 1024;
 const MAX_EXIF_BYTE_COUNT = 256 * 1024;
 const MAX_TIFF_HEADER_OFFSET = 32;
+const TIFF_ROOT_POINTER_OFFSET = 4;
 
 const reader = createReader({
   formats: [jpeg, png, gif, webp, heic, avif, tiff],
   tags: [
+    // exifreader's name for the SubIFDs tag.
+    exifTags.A100DataOffset,
     exifTags.DateTimeDigitized,
     exifTags.DateTimeOriginal,
     exifTags.DNGVersion,
@@ -66,19 +69,23 @@ async function parseExifBlock(file: BufferedFileReader, offset: number): Promise
   return tiffOffset < 0 ? {} : ((await reader.load(block.subarray(tiffOffset))).exif ?? {});
 }
 
-function isSufficient({ exif, isComplete }: ImageTags, format: MediaFormat): boolean {
-  switch (format) {
-    case 'tif':
-      return exif.DateTimeOriginal !== undefined;
-    case 'heic':
-    case 'avif':
-      return isComplete || Object.keys(exif).length > 0;
-    case 'png':
-      // EXIF precedes the pixels, and later chunks hold nothing that is used.
-      return true;
-    default:
-      return isComplete;
-  }
+function isSufficient({ container, exif, isComplete }: ImageTags, format: MediaFormat): boolean {
+  if (format === 'tif') return exif.DateTimeOriginal !== undefined;
+  // A JPEG's dimensions follow its EXIF data. Those of the other formats precede it.
+  if (format === 'jpg') return container['Image Width'] !== undefined;
+  return isComplete || Object.keys(exif).length > 0;
+}
+
+/** A RAW file's first directory describes a preview, and points to that of the main image. */
+async function parseMainTiffDirectory(file: BufferedFileReader): Promise<TagGroup> {
+  const prefix = (await file.readBytes(0, INITIAL_PREFIX_BYTE_COUNT)).slice();
+  const rootTags: TagGroup = (await reader.load(prefix)).exif ?? {};
+  const [directoryOffset]: unknown[] = [rootTags.A100DataOffset?.value].flat();
+  if (typeof directoryOffset !== 'number') return rootTags;
+  // exifreader reads only the directory that the header points to.
+  const isLittleEndian = readAscii(prefix, 0, 2) === 'II';
+  createDataView(prefix).setUint32(TIFF_ROOT_POINTER_OFFSET, directoryOffset, isLittleEndian);
+  return (await reader.load(prefix)).exif ?? {};
 }
 
 /** Reads at most the first 4 MB, and one EXIF block. Returns null for a malformed header. */
@@ -89,7 +96,13 @@ export async function readImageTags(
   try {
     let tags = await parsePrefix(file, INITIAL_PREFIX_BYTE_COUNT);
     if (!isSufficient(tags, format)) tags = await parsePrefix(file, MAX_PREFIX_BYTE_COUNT);
-    return { ...tags, isComplete: isSufficient(tags, format) };
+    const container = format === 'tif' ? await parseMainTiffDirectory(file) : tags.container;
+    // A PNG is complete only at its last chunk, but its EXIF data is rarely that late.
+    return {
+      container,
+      exif: tags.exif,
+      isComplete: format === 'png' || isSufficient(tags, format),
+    };
   } catch (error) {
     if (error instanceof errors.UnsupportedFormatError || error instanceof RangeError) return null;
     throw error;
