@@ -4,10 +4,12 @@ import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import { albumsTable } from './models/album-model';
 import { pendingEditsTable } from './models/pending-edit-model';
 import { albumItemsTable } from './tables/album-items';
+import { cachedFilesTable } from './tables/cached-files';
 import { cloudItemsTable } from './tables/cloud-items';
 import { damagedFilesTable } from './tables/damaged-files';
 import { hashAliasesTable, manifestRecordsTable } from './tables/manifest-records';
 import { phoneItemsTable } from './tables/phone-items';
+import { restoreJobsTable } from './tables/restore-jobs';
 import { storedValuesTable } from './tables/stored-values';
 import { uploadJobsTable } from './tables/upload-jobs';
 import { waitingEditsTable } from './tables/waiting-edits';
@@ -21,11 +23,13 @@ export const MODEL_TABLES = { albums: albumsTable, pending_edits: pendingEditsTa
  */
 export const SQL_TABLES = {
   album_items: albumItemsTable,
+  cached_files: cachedFilesTable,
   cloud_items: cloudItemsTable,
   damaged_files: damagedFilesTable,
   hash_aliases: hashAliasesTable,
   manifest_records: manifestRecordsTable,
   phone_items: phoneItemsTable,
+  restore_jobs: restoreJobsTable,
   stored_values: storedValuesTable,
   upload_jobs: uploadJobsTable,
   waiting_edits: waitingEditsTable,
