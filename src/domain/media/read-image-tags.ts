@@ -5,6 +5,7 @@ import * as exifTags from 'exifreader/tags/exif';
 import { createDataView, type BufferedFileReader } from './buffered-file-reader';
 import type { MediaFormat } from './media-format';
 import { readAscii } from './read-ascii';
+import { trimToSegmentLimit } from './trim-to-segment-limit';
 
 /** Holds the metadata of almost every photo. */
 const INITIAL_PREFIX_BYTE_COUNT = 256 * 1024;
@@ -51,8 +52,12 @@ export interface ImageTags {
   isComplete: boolean;
 }
 
-async function parsePrefix(file: BufferedFileReader, byteCount: number): Promise<ImageTags> {
-  const prefix = await file.readBytes(0, byteCount);
+async function parsePrefix(
+  file: BufferedFileReader,
+  format: MediaFormat,
+  byteCount: number,
+): Promise<ImageTags> {
+  const prefix = trimToSegmentLimit(await file.readBytes(0, byteCount), format);
   const tags = await reader.load(prefix, { includeOffsets: true });
   const container = { ...tags.file, ...tags.png, ...tags.gif, ...tags.riff } as TagGroup;
   const exifBlock = tags.metadataRange?.blocks.find(({ type }) => type === 'exif');
@@ -70,7 +75,6 @@ async function parseExifBlock(file: BufferedFileReader, offset: number): Promise
 }
 
 function isSufficient({ container, exif, isComplete }: ImageTags, format: MediaFormat): boolean {
-  if (format === 'tif') return exif.DateTimeOriginal !== undefined;
   // A JPEG's dimensions follow its EXIF data. Those of the other formats precede it.
   if (format === 'jpg') return container['Image Width'] !== undefined;
   return isComplete || Object.keys(exif).length > 0;
@@ -94,8 +98,8 @@ export async function readImageTags(
   format: MediaFormat,
 ): Promise<ImageTags | null> {
   try {
-    let tags = await parsePrefix(file, INITIAL_PREFIX_BYTE_COUNT);
-    if (!isSufficient(tags, format)) tags = await parsePrefix(file, MAX_PREFIX_BYTE_COUNT);
+    let tags = await parsePrefix(file, format, INITIAL_PREFIX_BYTE_COUNT);
+    if (!isSufficient(tags, format)) tags = await parsePrefix(file, format, MAX_PREFIX_BYTE_COUNT);
     const container = format === 'tif' ? await parseMainTiffDirectory(file) : tags.container;
     // A PNG is complete only at its last chunk, but its EXIF data is rarely that late.
     return {
