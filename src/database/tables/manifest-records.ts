@@ -7,13 +7,15 @@ export interface ManifestRecordRow {
   /** For a record in `manifest.json` itself, the number of segments at that time. */
   segment_index: number;
   is_in_segment: SqlBoolean;
+  /** The release assets that the record names, as a JSON array. */
+  asset_ids: string;
   json: string;
 }
 
 export const manifestRecordsTable = defineTable<ManifestRecordRow>(
   'manifest_records',
-  { segment_index: 'number', is_in_segment: 'number', json: 'string' },
-  { outside_segments: '(id) where is_in_segment = 0' },
+  { segment_index: 'number', is_in_segment: 'number', asset_ids: 'string', json: 'string' },
+  { outside_segments: '(id) where is_in_segment = 0', by_assets: '(asset_ids)' },
 );
 
 /** A hash in a record other than the item's own: a stored copy's, or a resource's. */

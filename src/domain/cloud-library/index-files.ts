@@ -55,6 +55,13 @@ export function isAlbum(record: unknown): record is Album {
   return v.is(albumSchema, record);
 }
 
+export function findAlbumRecord(records: unknown[], albumId: string): Album | null {
+  const album = records.find(
+    (record): record is Album => (record as Album | null)?.id === albumId && isAlbum(record),
+  );
+  return album ?? null;
+}
+
 export function encodeIndexFile(content: object): Uint8Array {
   return strToU8(`${JSON.stringify(content)}\n`);
 }

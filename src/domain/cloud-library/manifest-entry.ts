@@ -110,3 +110,13 @@ export function listAssetIds(file: FileLocation): number[] {
 export function getEntryCaptureTime(entry: ManifestEntry): CaptureTime {
   return { takenAtMs: Date.parse(entry.takenAt), utcOffsetMinutes: entry.utcOffsetMinutes };
 }
+
+export function listEntryAssetIds(entry: ManifestEntry): number[] {
+  return [...new Set(listStoredFiles(entry).flatMap(listAssetIds))];
+}
+
+/** The tree paths that `entry` names, its thumbnail's included. */
+export function listEntryPaths(entry: ManifestEntry): string[] {
+  const paths = [...listStoredFiles(entry).map((file) => file.path), entry.thumb];
+  return paths.filter((path) => path !== null);
+}

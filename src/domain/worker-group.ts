@@ -1,0 +1,58 @@
+import pLimit from 'p-limit';
+
+import type { Worker } from './worker';
+
+/** One worker's result can start another, as when a repair queues an upload that ends an edit. */
+const IDLE_ROUND_COUNT = 3;
+
+/** Runs its workers while it is started and `shouldRun` holds. */
+export class WorkerGroup implements Worker {
+  private readonly runExclusively = pLimit(1);
+  private isStarted = false;
+  private areWorkersRunning = false;
+
+  constructor(
+    private readonly workers: Worker[],
+    private readonly shouldRun: () => boolean,
+  ) {}
+
+  start(): Promise<void> {
+    this.isStarted = true;
+    return this.updateWorkers();
+  }
+
+  stop(): Promise<void> {
+    this.isStarted = false;
+    return this.updateWorkers();
+  }
+
+  /** Call it whenever `shouldRun` may have changed. */
+  updateWorkers(): Promise<void> {
+    return this.runExclusively(() => this.setRunning(this.isStarted && this.shouldRun()));
+  }
+
+  async runWithoutWorkers(task: () => Promise<void>): Promise<void> {
+    try {
+      await this.runExclusively(async () => {
+        await this.setRunning(false);
+        await task();
+      });
+    } finally {
+      await this.updateWorkers();
+    }
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    for (let round = 0; round < IDLE_ROUND_COUNT; round += 1) {
+      await this.updateWorkers();
+      for (const worker of this.workers) await worker.waitUntilIdle();
+    }
+  }
+
+  private async setRunning(isRunning: boolean): Promise<void> {
+    if (isRunning === this.areWorkersRunning) return;
+    this.areWorkersRunning = isRunning;
+    // Together, because one worker can wait for a lock that another holds until it is aborted.
+    await Promise.all(this.workers.map((worker) => (isRunning ? worker.start() : worker.stop())));
+  }
+}
