@@ -7,8 +7,6 @@ import type { SimulatedPhone } from './simulated-phone';
 export interface SignedInAppOptions {
   settings?: Partial<Settings>;
   storageLimits?: StorageLimits;
-  /** Called after the sign-in, if one is needed, and before the first request for a repository. */
-  onSignedIn?: () => void;
 }
 
 /**
@@ -17,13 +15,12 @@ export interface SignedInAppOptions {
  */
 export async function openSignedInApp(
   phone: SimulatedPhone,
-  { settings = {}, storageLimits, onSignedIn }: SignedInAppOptions = {},
+  { settings = {}, storageLimits }: SignedInAppOptions = {},
 ): Promise<App> {
   const app = await createApp(phone, storageLimits);
   const getStage = (): string => app.account.state.getState().stage;
   try {
     if (getStage() === 'signedOut') await signIn(app, phone.server);
-    onSignedIn?.();
     if (getStage() === 'repositorySetup') await setUpRepository(app);
     await app.settings.updateSettings(settings);
     if (getStage() === 'backupSettings') await app.account.completeFirstRun();

@@ -81,9 +81,8 @@ export class BareRepository {
     return (await this.runListTree(['-r', this.branchRef])).map((entry) => entry.path);
   }
 
-  /** Reads a file at the head. */
-  readFile(filePath: string): Promise<Buffer> {
-    return runGit(this.directory, ['cat-file', 'blob', `${this.branchRef}:${filePath}`]);
+  readFile(filePath: string, revision = this.branchRef): Promise<Buffer> {
+    return runGit(this.directory, ['cat-file', 'blob', `${revision}:${filePath}`]);
   }
 
   streamBlob(blobId: string): AsyncIterable<Buffer> {
