@@ -8,6 +8,8 @@ export type ObjectType = 'commit' | 'tree' | 'blob' | 'tag';
 
 export const OBJECT_ID_PATTERN = /^[0-9a-f]{40}$/;
 export const OBJECT_ID_BYTE_COUNT = 20;
+/** The id of a larger file is computed on disk. */
+export const MAX_IN_MEMORY_DIGEST_BYTE_COUNT = 4 * 1024 * 1024;
 
 /** Ids come from the manifest, and go into URLs, protocol lines and trees. */
 export function assertObjectId(objectId: string, errorKind: CodeHostErrorKind): void {

@@ -3,11 +3,15 @@ import type { LocalServices } from '../github-services';
 import { createInvalidResponseError } from '../invalid-response-error';
 import { BufferedFileWriter } from './buffered-file-writer';
 import { concatBytes } from './concat-bytes';
-import { computeObjectId, encodeObjectHeader, type ObjectType } from './git-object';
+import {
+  computeObjectId,
+  encodeObjectHeader,
+  MAX_IN_MEMORY_DIGEST_BYTE_COUNT,
+  type ObjectType,
+} from './git-object';
 
 /** The limit for reading an object whole. `albums.json` can reach 10 MB. */
 export const MAX_READABLE_OBJECT_BYTE_COUNT = 64 * 1024 * 1024;
-const MAX_IN_MEMORY_DIGEST_BYTE_COUNT = 4 * 1024 * 1024;
 
 /** The content of a git object in a local file. `objectId` was computed from that content. */
 export interface ObjectFile {

@@ -5,7 +5,12 @@ import type { LocalServices } from '../github-services';
 import { INITIAL_ADLER32, updateAdler32 } from './adler32';
 import { BufferedFileWriter } from './buffered-file-writer';
 import { ByteReader } from './byte-reader';
-import { computeObjectId, encodeObjectHeader, type ObjectType } from './git-object';
+import {
+  computeObjectId,
+  encodeObjectHeader,
+  MAX_IN_MEMORY_DIGEST_BYTE_COUNT,
+  type ObjectType,
+} from './git-object';
 import { encodeEntryHeader, encodePackHeader } from './pack-format';
 import type { TimeSlicer } from './time-slicer';
 
@@ -58,8 +63,13 @@ export class PackWriter {
 
   /** Adds the file as a blob, in bounded memory, and returns the blob's id. */
   async addFile(sourcePath: string): Promise<string> {
+    await this.timeSlicer.yieldIfDue();
     const { fileStore } = this.services;
     const byteCount = await getFileByteCount(fileStore, sourcePath);
+    if (byteCount <= MAX_IN_MEMORY_DIGEST_BYTE_COUNT) {
+      return this.addObject('blob', await fileStore.readBytes(sourcePath));
+    }
+
     const header = encodeObjectHeader('blob', byteCount);
     // The native digest takes only a whole file, so the id needs a copy with the header in front.
     const objectPath = `${this.path}.object`;

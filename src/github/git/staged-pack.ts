@@ -27,7 +27,6 @@ export class StagedPack implements StagedFiles {
       const packWriter = await PackWriter.create(services, path, timeSlicer);
       const blobIds = new Map<string, string>();
       for (const sourcePath of sourcePaths) {
-        await timeSlicer.yieldIfDue();
         blobIds.set(sourcePath, await packWriter.addFile(sourcePath));
       }
       await packWriter.flush();
