@@ -1,4 +1,5 @@
 import type { StoredFile } from '../../cloud-library/manifest-entry';
+import { isCodeHostError } from '../../ports/code-host-error';
 import type { FileStore } from '../../ports/file-store';
 import type { TransferOptions } from '../../ports/http-transport';
 import type { AssetDownload, RepositoryClient } from '../../ports/repository-client';
@@ -49,9 +50,17 @@ class FileDownloader {
 
   private async downloadArchiveRange({ assetId, members, ...range }: ArchiveRange): Promise<void> {
     const path = this.createPath();
-    if (!(await this.downloadAsset({ assetId, destinationPath: path, range }))) return;
+    let startOffset = range.offset;
+    try {
+      if (!(await this.downloadAsset({ assetId, destinationPath: path, range }))) return;
+    } catch (error) {
+      // A range past the end of a truncated archive never succeeds. Its first files may be intact.
+      if (!isCodeHostError(error, 'invalidResponse', 'rejected')) throw error;
+      if (!(await this.downloadAsset({ assetId, destinationPath: path }))) return;
+      startOffset = 0;
+    }
     for (const { file, offset } of members) {
-      this.copies.set(file, { path, offset: offset - range.offset });
+      this.copies.set(file, { path, offset: offset - startOffset });
       this.finishedByteCount += file.bytes;
     }
   }
