@@ -30,7 +30,7 @@ export class ContentReader {
     }
 
     const blobIds = await this.findBlobIds(commitId, paths);
-    return this.remote.fetchObjects([...blobIds.values()], {}, async (objects) => {
+    return this.remote.fetchBlobs([...blobIds.values()], {}, async (objects) => {
       const contents = new Map<string, Uint8Array>();
       for (const [path, blobId] of blobIds) {
         const blob = getObjectFile(objects, blobId);
@@ -52,7 +52,7 @@ export class ContentReader {
     const blobIds = downloads.map((download) => download.blobId);
     const lastIndexByBlobId = new Map(blobIds.map((blobId, index) => [blobId, index]));
 
-    return this.remote.fetchObjects(blobIds, options, async (objects) => {
+    return this.remote.fetchBlobs(blobIds, options, async (objects) => {
       for (const [index, { blobId, destinationPath }] of downloads.entries()) {
         const blob = getObjectFile(objects, blobId);
         if (blob.type !== 'blob') {

@@ -35,7 +35,7 @@ export class GitHubRepositoryClient implements RepositoryClient {
     { owner, name }: Repository,
   ) {
     const repositoryPath = formatRepositoryPath(owner.login, name);
-    this.treeReader = new TreeReader(services, restClient, remote, repositoryPath);
+    this.treeReader = new TreeReader(restClient, remote, repositoryPath);
     this.contentReader = new ContentReader(
       services,
       restClient,

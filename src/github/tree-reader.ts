@@ -1,12 +1,10 @@
 import type { DirectoryEntry } from '../domain/ports/repository-client';
 import { catchNotFound } from './catch-not-found';
-import { FetchedTrees } from './git/fetched-trees';
 import { assertObjectId } from './git/git-object';
 import type { GitRemote } from './git/git-remote';
 import { splitPath } from './git/split-path';
 import { isDirectory, isFile, type TreeEntry } from './git/tree';
 import { TreeCache } from './git/tree-cache';
-import type { GitHubServices } from './github-services';
 import { TreeSchema } from './rest/response-schemas';
 import type { RestClient } from './rest/rest-client';
 
@@ -15,7 +13,6 @@ export class TreeReader {
   private readonly cache = new TreeCache();
 
   constructor(
-    private readonly services: GitHubServices,
     private readonly restClient: RestClient,
     private readonly remote: GitRemote,
     private readonly repositoryPath: string,
@@ -51,9 +48,7 @@ export class TreeReader {
 
   /** Uses git, because the REST API truncates a recursive listing at 100,000 entries or 7 MB. */
   listAllFiles(commitId: string, signal?: AbortSignal): Promise<Map<string, string>> {
-    return this.remote.fetchObjects([commitId], { signal }, (objects) =>
-      new FetchedTrees(this.services, objects, signal).listAllFiles(commitId),
-    );
+    return this.remote.fetchTrees(commitId, signal, (trees) => trees.listAllFiles(commitId));
   }
 
   private async downloadTree(objectId: string, signal?: AbortSignal): Promise<TreeEntry[]> {
@@ -64,8 +59,6 @@ export class TreeReader {
 
     // A commit built on a partial listing would delete files, and the REST API answers 404 for an
     // empty tree. Git has neither limit, but sends every subtree too.
-    return this.remote.fetchObjects([objectId], { signal }, (objects) =>
-      new FetchedTrees(this.services, objects, signal).readTree(objectId),
-    );
+    return this.remote.fetchTrees(objectId, signal, (trees) => trees.readTree(objectId));
   }
 }

@@ -7,7 +7,7 @@ import { TimeSlicer } from './time-slicer';
 import { decodeTree, isDirectory, isFile, type TreeEntry } from './tree';
 
 /** A few trees that refer to one another can describe billions of paths. */
-export const MAX_LISTED_ENTRY_COUNT = 2_000_000;
+const MAX_LISTED_ENTRY_COUNT = 2_000_000;
 
 /** Reads the trees of a fetched pack. A commit id stands for the commit's root tree. */
 export class FetchedTrees {

@@ -7,14 +7,16 @@ import { createRejectionError } from '../http/classify-response';
 import type { GitHubRequest } from '../http/send-request';
 import { withScratchDirectory } from '../with-scratch-directory';
 import { ByteReader } from './byte-reader';
+import { FetchedTrees } from './fetched-trees';
 import type { ObjectFiles } from './object-file';
 import { PackReader } from './pack-reader';
 import type { FinishedPack } from './pack-writer';
 import { encodePushCommand, parsePushReport } from './receive-pack';
 import { TimeSlicer } from './time-slicer';
 import {
-  encodeFetchRequest,
+  encodeBlobFetchRequest,
   encodeListRefsRequest,
+  encodeTreeFetchRequest,
   openFetchedPack,
   parseListRefsResponse,
 } from './upload-pack';
@@ -49,27 +51,25 @@ export class GitRemote {
     return parseListRefsResponse(response.body, this.refName);
   }
 
-  /**
-   * Fetches `objectIds`, and the trees below a commit or tree, in one request. The object files
-   * exist until `useObjects` settles, and it may move them.
-   */
-  async fetchObjects<Result>(
-    objectIds: string[],
-    { signal, onProgress }: TransferOptions,
-    useObjects: (objects: ObjectFiles) => Promise<Result>,
+  /** Fetches in one request. The files exist until `consumeBlobs` settles, and it may move them. */
+  async fetchBlobs<Result>(
+    blobIds: string[],
+    options: TransferOptions,
+    consumeBlobs: (blobs: ObjectFiles) => Promise<Result>,
   ): Promise<Result> {
-    if (objectIds.length === 0) return useObjects(new Map());
-    const { fileStore, clock } = this.services;
-    const body = encodeFetchRequest([...new Set(objectIds)]);
+    if (blobIds.length === 0) return consumeBlobs(new Map());
+    return this.fetchPack(encodeBlobFetchRequest([...new Set(blobIds)]), options, consumeBlobs);
+  }
 
-    return withScratchDirectory(this.services, async (directoryPath) => {
-      const destinationPath = `${directoryPath}/response`;
-      await this.callService('git-upload-pack', { body, destinationPath, signal, onProgress });
-      const pack = await openFetchedPack(ByteReader.fromFile(fileStore, destinationPath));
-      const timeSlicer = new TimeSlicer(clock, signal);
-      const objects = await new PackReader(this.services, directoryPath, timeSlicer).unpack(pack);
-      return useObjects(objects);
-    });
+  /** Fetches every tree below a commit or tree. They exist until `consumeTrees` settles. */
+  async fetchTrees<Result>(
+    rootId: string,
+    signal: AbortSignal | undefined,
+    consumeTrees: (trees: FetchedTrees) => Promise<Result>,
+  ): Promise<Result> {
+    return this.fetchPack(encodeTreeFetchRequest(rootId), { signal }, (objects) =>
+      consumeTrees(new FetchedTrees(this.services, objects, signal)),
+    );
   }
 
   /** Returns null when the branch was updated, else the server's refusal as a `rejected` error. */
@@ -88,6 +88,25 @@ export class GitRemote {
       const response = await this.callService('git-receive-pack', { ...options, sourcePath });
       const report = await parsePushReport(response.body, this.refName);
       return report.isAccepted ? null : createRejectionError('The push was refused', report.text);
+    });
+  }
+
+  private fetchPack<Result>(
+    body: Uint8Array,
+    { signal, onProgress }: TransferOptions,
+    consumeObjects: (objects: ObjectFiles) => Promise<Result>,
+  ): Promise<Result> {
+    const { fileStore, clock } = this.services;
+    return withScratchDirectory(this.services, async (directoryPath) => {
+      const destinationPath = `${directoryPath}/response`;
+      await this.callService('git-upload-pack', { body, destinationPath, signal, onProgress });
+      const pack = await openFetchedPack(ByteReader.fromFile(fileStore, destinationPath));
+      const packReader = new PackReader(
+        this.services,
+        directoryPath,
+        new TimeSlicer(clock, signal),
+      );
+      return consumeObjects(await packReader.unpack(pack));
     });
   }
 

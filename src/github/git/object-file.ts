@@ -11,7 +11,7 @@ import {
 } from './git-object';
 
 /** The limit for reading an object whole. `albums.json` can reach 10 MB. */
-export const MAX_READABLE_OBJECT_BYTE_COUNT = 64 * 1024 * 1024;
+const MAX_READABLE_OBJECT_BYTE_COUNT = 64 * 1024 * 1024;
 
 /** The content of a git object in a local file. `objectId` was computed from that content. */
 export interface ObjectFile {

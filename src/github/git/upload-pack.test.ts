@@ -1,7 +1,7 @@
 import { getOutcome } from '../../../test/github/byte-inputs';
 import { ByteReader } from './byte-reader';
 import { encodePktLine, FLUSH_PACKET } from './pkt-line';
-import { encodeFetchRequest, openFetchedPack, parseListRefsResponse } from './upload-pack';
+import { encodeBlobFetchRequest, openFetchedPack, parseListRefsResponse } from './upload-pack';
 
 const REF_NAME = 'refs/heads/main';
 
@@ -27,7 +27,9 @@ test('does not take an empty response for a missing ref', async () => {
 });
 
 test('refuses an object id that could inject a protocol line', () => {
-  expect(() => encodeFetchRequest([`${'a'.repeat(40)}\ndone`])).toThrow('not a SHA-1 object id');
+  expect(() => encodeBlobFetchRequest([`${'a'.repeat(40)}\ndone`])).toThrow(
+    'not a SHA-1 object id',
+  );
 });
 
 test('joins the data packets of a pack and skips progress', async () => {

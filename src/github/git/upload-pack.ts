@@ -34,17 +34,14 @@ export async function parseListRefsResponse(
   return null;
 }
 
-/** Asks for the objects and the trees below them, with no ancestor and no other blob. */
-export function encodeFetchRequest(objectIds: string[]): Uint8Array {
-  for (const objectId of objectIds) assertObjectId(objectId, 'notFound');
-  return encodeCommand('fetch', [
-    'no-progress',
-    'ofs-delta',
-    'deepen 1',
-    'filter blob:none',
-    ...objectIds.map((objectId) => `want ${objectId}`),
-    'done',
-  ]);
+/** The request by which a partial clone gets its missing blobs. */
+export function encodeBlobFetchRequest(blobIds: string[]): Uint8Array {
+  return encodeFetchCommand(blobIds, []);
+}
+
+/** Asks for a commit or tree with the trees below it, and no ancestor. */
+export function encodeTreeFetchRequest(rootId: string): Uint8Array {
+  return encodeFetchCommand([rootId], ['deepen 1']);
 }
 
 /** Skips to the pack in a fetch response, and returns a reader of the pack's bytes. */
@@ -67,6 +64,19 @@ export async function openFetchedPack(response: ByteReader): Promise<ByteReader>
         throw createInvalidResponseError(`The fetch response uses side-band ${payload[0]}`);
     }
   });
+}
+
+function encodeFetchCommand(objectIds: string[], extraArguments: string[]): Uint8Array {
+  for (const objectId of objectIds) assertObjectId(objectId, 'notFound');
+  return encodeCommand('fetch', [
+    'no-progress',
+    'ofs-delta',
+    // The filter does not apply to a blob that a `want` names.
+    'filter blob:none',
+    ...extraArguments,
+    ...objectIds.map((objectId) => `want ${objectId}`),
+    'done',
+  ]);
 }
 
 function encodeCommand(command: string, commandArguments: string[]): Uint8Array {
