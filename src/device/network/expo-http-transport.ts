@@ -2,6 +2,7 @@ import { fetch } from 'expo/fetch';
 import { UploadType } from 'expo-file-system';
 import { strToU8 } from 'fflate';
 
+import { concatBytes } from '../../domain/concat-bytes';
 import { throwIfAborted } from '../../domain/ports/abort-error';
 import type { FileStore } from '../../domain/ports/file-store';
 import type { HttpRequest, HttpResponse, HttpTransport } from '../../domain/ports/http-transport';
@@ -46,16 +47,6 @@ function getBodyByteCount({ headers }: FetchResponse): number | null {
   return contentLength === null || headers.has('content-encoding') ? null : Number(contentLength);
 }
 
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
-
 /** Passes the body to `consumeBytes` in parts of about `WRITE_BYTE_COUNT`. */
 async function streamBody(
   response: FetchResponse,
@@ -71,7 +62,7 @@ async function streamBody(
 
   async function flushChunks(): Promise<void> {
     consumedByteCount = receivedByteCount;
-    await consumeBytes(concatenateChunks(pendingChunks.splice(0)));
+    await consumeBytes(concatBytes(pendingChunks.splice(0)));
   }
 
   for (let result = await reader.read(); !result.done; result = await reader.read()) {
@@ -93,7 +84,7 @@ async function bufferResponse(
 ): Promise<HttpResponse> {
   const parts: Uint8Array[] = [];
   await streamBody(response, onProgress, (bytes) => parts.push(bytes));
-  return toHttpResponse(response, concatenateChunks(parts));
+  return toHttpResponse(response, concatBytes(parts));
 }
 
 export class ExpoHttpTransport implements HttpTransport {

@@ -1,5 +1,5 @@
+import { concatBytes } from '../../domain/concat-bytes';
 import type { FileStore } from '../../domain/ports/file-store';
-import { concatBytes } from './concat-bytes';
 
 const FLUSH_BYTE_COUNT = 1024 * 1024;
 

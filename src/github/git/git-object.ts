@@ -1,8 +1,8 @@
 import { strToU8 } from 'fflate';
 
+import { concatBytes } from '../../domain/concat-bytes';
 import { CodeHostError, type CodeHostErrorKind } from '../../domain/ports/code-host-error';
 import type { Cryptography } from '../../domain/ports/cryptography';
-import { concatBytes } from './concat-bytes';
 
 export type ObjectType = 'commit' | 'tree' | 'blob' | 'tag';
 

@@ -1,8 +1,8 @@
+import { concatBytes } from '../../domain/concat-bytes';
 import type { FileStore } from '../../domain/ports/file-store';
 import type { LocalServices } from '../github-services';
 import { createInvalidResponseError } from '../invalid-response-error';
 import { BufferedFileWriter } from './buffered-file-writer';
-import { concatBytes } from './concat-bytes';
 import {
   computeObjectId,
   encodeObjectHeader,

@@ -1,8 +1,8 @@
 import { strFromU8, strToU8 } from 'fflate';
 
+import { concatBytes } from '../../domain/concat-bytes';
 import { createInvalidResponseError } from '../invalid-response-error';
 import type { ByteReader } from './byte-reader';
-import { concatBytes } from './concat-bytes';
 
 const LENGTH_BYTE_COUNT = 4;
 const LENGTH_PATTERN = /^[0-9a-f]{4}$/i;

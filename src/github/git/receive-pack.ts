@@ -1,9 +1,9 @@
 import { strFromU8, strToU8 } from 'fflate';
 
+import { concatBytes } from '../../domain/concat-bytes';
 import { CodeHostError } from '../../domain/ports/code-host-error';
 import { createInvalidResponseError } from '../invalid-response-error';
 import { ByteReader } from './byte-reader';
-import { concatBytes } from './concat-bytes';
 import { decodePktText, encodePktLine, FLUSH_PACKET, readPktSection, SIDE_BAND } from './pkt-line';
 
 // The messages of a push: https://git-scm.com/docs/pack-protocol#_pushing_data_to_a_server

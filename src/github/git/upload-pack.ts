@@ -1,9 +1,9 @@
 import { strToU8 } from 'fflate';
 
+import { concatBytes } from '../../domain/concat-bytes';
 import { CodeHostError } from '../../domain/ports/code-host-error';
 import { createInvalidResponseError } from '../invalid-response-error';
 import { ByteReader } from './byte-reader';
-import { concatBytes } from './concat-bytes';
 import { assertObjectId } from './git-object';
 import {
   decodePktText,
