@@ -38,8 +38,7 @@ export async function inspectRepository(client: RepositoryClient): Promise<Repos
   const hasManifest = names.includes(MANIFEST_PATH);
   const hasAlbumsFile = names.includes(ALBUMS_PATH);
   const hasOnlyLibraryNames = names.every((name) => LIBRARY_NAMES.includes(name));
-  // The user may have added files beside a library, or deleted one of its two index files.
-  const isLibrary =
-    (hasManifest && hasAlbumsFile) || ((hasManifest || hasAlbumsFile) && hasOnlyLibraryNames);
+  // The user may have added files beside a library, or deleted its index files.
+  const isLibrary = (hasManifest && hasAlbumsFile) || hasOnlyLibraryNames;
   return isLibrary ? { type: 'library', headId, hasAlbumsFile } : { type: 'unrelated' };
 }
