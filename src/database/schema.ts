@@ -5,6 +5,7 @@ import { albumsTable } from './models/album-model';
 import { pendingEditsTable } from './models/pending-edit-model';
 import { albumItemsTable } from './tables/album-items';
 import { cachedFilesTable } from './tables/cached-files';
+import { assetUploadsTable } from './tables/asset-uploads';
 import { cloudItemsTable } from './tables/cloud-items';
 import { damagedFilesTable } from './tables/damaged-files';
 import { hashAliasesTable, manifestRecordsTable } from './tables/manifest-records';
@@ -24,6 +25,7 @@ export const MODEL_TABLES = { albums: albumsTable, pending_edits: pendingEditsTa
 export const SQL_TABLES = {
   album_items: albumItemsTable,
   cached_files: cachedFilesTable,
+  asset_uploads: assetUploadsTable,
   cloud_items: cloudItemsTable,
   damaged_files: damagedFilesTable,
   hash_aliases: hashAliasesTable,

@@ -23,6 +23,8 @@ export interface PhoneItemRow {
   duration_sec: number | null;
   is_live_photo: SqlBoolean;
   is_in_scope: SqlBoolean;
+  /** As the phone library lists it. `taken_at_ms` can come from another source. */
+  created_at_ms: number | null;
   modified_at_ms: number;
 
   /** The hash cache below is current only while this equals `modified_at_ms`. */
@@ -31,6 +33,8 @@ export interface PhoneItemRow {
   edited_hash: string | null;
   paired_video_hash: string | null;
   byte_count: number | null;
+  /** The record that the asset belonged to before it was last hashed. */
+  previous_item_hash: string | null;
 
   /** The record that `hash` belongs to. Written only by `createCloudStateStatement`. */
   item_hash: string | null;
@@ -52,12 +56,14 @@ export const phoneItemsTable = defineTable<PhoneItemRow>(
     duration_sec: 'number?',
     is_live_photo: 'number',
     is_in_scope: 'number',
+    created_at_ms: 'number?',
     modified_at_ms: 'number',
     hashed_modified_at_ms: 'number?',
     hash: 'string?',
     edited_hash: 'string?',
     paired_video_hash: 'string?',
     byte_count: 'number?',
+    previous_item_hash: 'string?',
     item_hash: 'string?',
     cloud_state: 'string',
   },
