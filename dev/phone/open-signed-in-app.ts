@@ -1,7 +1,7 @@
+import type { AccountState } from '../../src/domain/account/account-manager';
 import { createApp, type App } from '../../src/domain/create-app';
 import type { Settings } from '../../src/domain/settings/settings-store';
 import type { StorageLimits } from '../../src/domain/storage-limits';
-import type { LocalGitHubServer } from '../local-github-server/local-github-server';
 import type { SimulatedPhone } from './simulated-phone';
 
 export interface SignedInAppOptions {
@@ -18,9 +18,11 @@ export async function openSignedInApp(
   { settings = {}, storageLimits }: SignedInAppOptions = {},
 ): Promise<App> {
   const app = await createApp(phone, storageLimits);
-  const getStage = (): string => app.account.state.getState().stage;
+  const getStage = (): AccountState['stage'] => app.account.state.getState().stage;
   try {
-    if (getStage() === 'signedOut') await signIn(app, phone.server);
+    if (getStage() === 'signedOut') {
+      await app.account.signIn(phone.server.authorization.issueTokens());
+    }
     if (getStage() === 'repositorySetup') await setUpRepository(app);
     await app.settings.updateSettings(settings);
     if (getStage() === 'backupSettings') await app.account.completeFirstRun();
@@ -29,22 +31,6 @@ export async function openSignedInApp(
     await app.close();
     throw error;
   }
-}
-
-async function signIn({ signInFlow }: App, server: LocalGitHubServer): Promise<void> {
-  const { pollIntervalMs } = server.limits;
-  server.limits.pollIntervalMs = 0;
-  const unsubscribe = signInFlow.state.subscribe((state) => {
-    if (state.status === 'waiting' && server.authorization.findPendingCode(state.userCode)) {
-      server.authorization.approveCode(state.userCode);
-    }
-  });
-  await signInFlow.start();
-  unsubscribe();
-  server.limits.pollIntervalMs = pollIntervalMs;
-
-  const { status } = signInFlow.state.getState();
-  if (status !== 'approved') throw new Error(`Sign-in ended with status ${status}`);
 }
 
 async function setUpRepository({ repositorySetup }: App): Promise<void> {
