@@ -1,0 +1,86 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { View, type RefreshControlProps } from 'react-native';
+
+import { createThemedStyles } from '../../ui/theme/create-themed-styles';
+import { radii, spacing, typography } from '../../ui/theme/tokens';
+import { useContentWidth } from '../media-grid/use-grid-metrics';
+import { AlbumCard, type AlbumCardContent } from './album-card';
+
+const MIN_COLUMN_COUNT = 2;
+const MIN_COLUMN_WIDTH = 180;
+const PLACEHOLDER_COUNT = 4;
+const HALF_COLUMN_GAP = spacing.md / 2;
+
+function useColumnCount(): number {
+  return Math.max(MIN_COLUMN_COUNT, Math.floor(useContentWidth() / MIN_COLUMN_WIDTH));
+}
+
+interface AlbumListProps {
+  albums: AlbumCardContent[];
+  refreshControl: ReactElement<RefreshControlProps> | undefined;
+}
+
+export function AlbumList({ albums, refreshControl }: AlbumListProps): ReactElement {
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<AlbumCardContent>>(null);
+  useScrollToTop(listRef);
+  return (
+    <FlashList
+      ref={listRef}
+      testID="album-list"
+      data={albums}
+      numColumns={useColumnCount()}
+      keyExtractor={(album) => album.id}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <AlbumCard album={item} />
+        </View>
+      )}
+      // An edited album moves to the start, and the list must not scroll after it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+export function AlbumListPlaceholder(): ReactElement {
+  const styles = useStyles();
+  const cellWidth = `${100 / useColumnCount()}%` as const;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.content, styles.placeholders]}
+    >
+      {Array.from({ length: PLACEHOLDER_COUNT }, (_, index) => (
+        <View key={index} style={[styles.cell, { width: cellWidth }]}>
+          <View style={styles.placeholderCover} />
+          <View style={styles.placeholderName} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg - HALF_COLUMN_GAP },
+  cell: { paddingHorizontal: HALF_COLUMN_GAP, paddingBottom: spacing.xl },
+  placeholders: { flexDirection: 'row', flexWrap: 'wrap' },
+  placeholderCover: {
+    aspectRatio: 1,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surfaceMuted,
+  },
+  placeholderName: {
+    width: '60%',
+    height: typography.label.lineHeight,
+    marginTop: spacing.sm,
+    marginBottom: typography.caption.lineHeight,
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

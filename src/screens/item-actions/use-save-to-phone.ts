@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+
+import type { ItemId } from '../../domain/library/library-item';
+import { isTransferAllowed } from '../../domain/settings/settings-store';
+import { formatCount } from '../../ui/format/numbers';
+import { useToast } from '../../ui/toast/toast-provider';
+import { useApp } from '../shell/use-app';
+
+/** Returns a function that queues the items for restoring, and says when they will arrive. */
+export function useSaveToPhone(): (itemIds: ItemId[]) => Promise<void> {
+  const { backup, restore, connection, settings, services } = useApp();
+  const showToast = useToast();
+
+  function describeSaving(itemCount: number): string {
+    const { connectionType } = connection.getState();
+    const items = formatCount(itemCount);
+    if (isTransferAllowed(connectionType, settings.state.getState()))
+      return `Saving ${items} to this phone`;
+    return `${items} will be saved when you're ${connectionType === 'cellular' ? 'on Wi-Fi' : 'online'}`;
+  }
+
+  return async (itemIds) => {
+    const { permission } = backup.state.getState();
+    if (
+      (permission === 'undetermined' ? await backup.requestPermission() : permission) === 'denied'
+    ) {
+      showToast('Photo access is off', {
+        label: 'Open Settings',
+        onPress: () => void services.systemUi.openAppSettings(),
+      });
+      return;
+    }
+    const scope = { type: 'items', itemIds } as const;
+    const { itemCount } = await restore.planRestore(scope);
+    if (itemCount === 0) {
+      showToast('Already on this phone');
+      return;
+    }
+    await restore.restoreItems(scope);
+    showToast(describeSaving(itemCount), { label: 'View', onPress: () => router.push('/restore') });
+  };
+}

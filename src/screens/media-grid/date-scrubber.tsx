@@ -1,0 +1,175 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { AppText } from '../../ui/app-text';
+import { formatMonth } from '../../ui/format/dates';
+import { Icon } from '../../ui/icon';
+import { createThemedStyles } from '../../ui/theme/create-themed-styles';
+import { durationsMs, radii, sizes, spacing } from '../../ui/theme/tokens';
+import { useApp } from '../shell/use-app';
+import { findAdjacentMonthStart, findBlock, getMonth } from './grid-layout';
+import { getItemIndexAtFraction, type GridViewport } from './grid-viewport';
+import { useLatestTask } from './use-latest-task';
+
+const THUMB_WIDTH = 32;
+const THUMB_HEIGHT = 48;
+const HIDE_DELAY_MS = 1_500;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export interface DateScrubberHandle {
+  /** Shows the thumb at the grid's current position. */
+  followScroll(): void;
+}
+
+interface DateScrubberProps {
+  ref: Ref<DateScrubberHandle>;
+  viewport: GridViewport;
+  bottomInset: number;
+}
+
+export function DateScrubber({ ref, viewport, bottomInset }: DateScrubberProps): ReactElement {
+  const styles = useStyles();
+  const { systemUi } = useApp().services;
+  const runLatestTask = useLatestTask();
+  const { layout } = viewport;
+  const [itemIndex, setItemIndex] = useState(0);
+  const [isScrolling, setIsScrolling] = useState(false);
+  const [isDragging, setIsDragging] = useState(false);
+  const trackLength = useSharedValue(1);
+  const thumbFraction = useSharedValue(0);
+  const dragStart = useSharedValue({ fraction: 0, absoluteY: 0 });
+  const month = getMonth(findBlock(layout, itemIndex).day);
+  const isVisible = isScrolling || isDragging;
+
+  useImperativeHandle(ref, () => ({
+    followScroll: () => {
+      setIsScrolling(true);
+      if (isDragging) return;
+      const fraction = viewport.getScrollFraction();
+      thumbFraction.set(withTiming(fraction, { duration: durationsMs.short }));
+      setItemIndex(getItemIndexAtFraction(layout, fraction));
+    },
+  }));
+
+  // `itemIndex` changes as the grid scrolls, which restarts the delay.
+  useEffect(() => {
+    if (!isScrolling || isDragging) return undefined;
+    const timer = setTimeout(() => setIsScrolling(false), HIDE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isScrolling, isDragging, itemIndex]);
+
+  const scrubToFraction = (fraction: number): void => {
+    const targetIndex = getItemIndexAtFraction(layout, fraction);
+    if (getMonth(findBlock(layout, targetIndex).day) !== month) systemUi.playHaptic('selection');
+    setItemIndex(targetIndex);
+    runLatestTask(() => viewport.scrollToFraction(fraction));
+  };
+
+  function jumpToAdjacentMonth(direction: 'older' | 'newer'): void {
+    const targetIndex = findAdjacentMonthStart(layout, itemIndex, direction);
+    if (targetIndex !== null) scrubToFraction(targetIndex / (layout.itemCount - 1));
+  }
+
+  const drag = usePanGesture({
+    testID: 'date-scrubber',
+    minDistance: 0,
+    onBegin: ({ absoluteY }) => {
+      dragStart.set({ fraction: thumbFraction.get(), absoluteY });
+      scheduleOnRN(setIsDragging, true);
+    },
+    onUpdate: ({ absoluteY }) => {
+      const start = dragStart.get();
+      const fraction = clamp(
+        start.fraction + (absoluteY - start.absoluteY) / trackLength.get(),
+        0,
+        1,
+      );
+      thumbFraction.set(fraction);
+      scheduleOnRN(scrubToFraction, fraction);
+    },
+    onFinalize: () => {
+      scheduleOnRN(setIsDragging, false);
+    },
+  });
+
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: thumbFraction.get() * trackLength.get() }],
+  }));
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isVisible ? 1 : 0, { duration: durationsMs.medium }),
+  }));
+
+  return (
+    <View
+      testID="scrubber-track"
+      style={[styles.track, { bottom: bottomInset + spacing.sm }]}
+      onLayout={({ nativeEvent }) => trackLength.set(nativeEvent.layout.height - THUMB_HEIGHT)}
+    >
+      <Animated.View style={[styles.slider, positionStyle]}>
+        {isDragging && (
+          <View style={styles.label}>
+            <AppText variant="label" color="textInverse" numberOfLines={1}>
+              {formatMonth(month)}
+            </AppText>
+          </View>
+        )}
+        <GestureDetector gesture={drag}>
+          <View
+            accessible
+            role="slider"
+            aria-label="Date"
+            aria-valuetext={formatMonth(month)}
+            accessibilityActions={ADJUST_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              jumpToAdjacentMonth(nativeEvent.actionName === 'increment' ? 'newer' : 'older')
+            }
+            style={[styles.target, !isVisible && styles.inert]}
+          >
+            <Animated.View style={[styles.thumb, fadeStyle]}>
+              <Icon icon={ChevronsUpDown} color="textInverse" size={sizes.iconMedium} />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { position: 'absolute', top: spacing.sm, start: 0, end: 0, pointerEvents: 'box-none' },
+  slider: {
+    height: THUMB_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xl,
+    pointerEvents: 'box-none',
+  },
+  label: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceInverse,
+  },
+  target: { width: sizes.touchTarget, alignItems: 'flex-end' },
+  inert: { pointerEvents: 'none' },
+  thumb: {
+    width: THUMB_WIDTH,
+    height: THUMB_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopStartRadius: THUMB_HEIGHT / 2,
+    borderBottomStartRadius: THUMB_HEIGHT / 2,
+    backgroundColor: colors.surfaceInverse,
+  },
+}));

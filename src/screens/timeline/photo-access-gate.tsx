@@ -1,0 +1,45 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { EmptyState } from '../../ui/empty-state';
+import { useApp } from '../shell/use-app';
+import { useIsDemo } from '../shell/use-is-demo';
+import { useRunAction } from '../shell/use-run-action';
+
+/** Shows `children` while the app may read the phone's library, and otherwise asks for access. */
+export function PhotoAccessGate({ children }: { children: ReactNode }): ReactNode {
+  const { backup, services } = useApp();
+  const isDemo = useIsDemo();
+  const runAction = useRunAction();
+  const permission = useStore(backup.state, (state) => state.permission);
+
+  if (isDemo || permission === 'granted' || permission === 'limited') return children;
+  if (permission === 'undetermined') {
+    return (
+      <EmptyState
+        icon={Images}
+        title="See your photos here"
+        message="Allow access to view and back them up."
+        actions={[
+          { label: 'Continue', onPress: () => runAction(() => backup.requestPermission()) },
+        ]}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={ImageOff}
+      tone="warning"
+      title="Photo access is off"
+      message="Allow access in Settings to see and back up your photos."
+      actions={[
+        {
+          label: 'Open Settings',
+          onPress: () => runAction(() => services.systemUi.openAppSettings()),
+        },
+      ]}
+    />
+  );
+}
