@@ -1,5 +1,6 @@
+import { useFocusEffect } from 'expo-router';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -42,9 +43,12 @@ export function SetupScreen(): ReactElement {
   ];
   useAnnouncement(failureMessage);
 
-  useLayoutEffect(() => {
-    void repositorySetup.run();
-  }, [repositorySetup]);
+  // Focus also returns here after "Sign in again".
+  useFocusEffect(
+    useCallback(() => {
+      void repositorySetup.run();
+    }, [repositorySetup]),
+  );
 
   return (
     <FormScreen

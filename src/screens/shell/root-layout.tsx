@@ -45,12 +45,17 @@ export function RootLayout(): ReactElement {
 
 /** The account's stage decides which routes exist, so no screen navigates after a stage change. */
 function RootStack(): ReactElement {
-  const { account, access } = useApp();
+  const { account, access, repositorySetup } = useApp();
   const isDemo = useIsDemo();
   const stage = useStore(account.state, (state) => state.stage);
   const isUnauthorized = useStore(access.state, (state) => state.isUnauthorized);
+  const setupFailure = useStore(repositorySetup.state, (state) => state.failure);
   const firstRoute = isDemo ? '(tabs)' : FIRST_ROUTE_BY_STAGE[stage];
   const isReady = stage === 'ready';
+  const canSignIn =
+    stage === 'signedOut' ||
+    (isReady && isUnauthorized) ||
+    (stage === 'repositorySetup' && setupFailure?.kind === 'unauthorized');
 
   return (
     <Stack
@@ -81,7 +86,7 @@ function RootStack(): ReactElement {
       <Stack.Protected guard={firstRoute === 'welcome'} redirectTo={firstRoute}>
         <Stack.Screen name="welcome" />
       </Stack.Protected>
-      <Stack.Protected guard={stage === 'signedOut' || isUnauthorized} redirectTo={firstRoute}>
+      <Stack.Protected guard={canSignIn} redirectTo={firstRoute}>
         <Stack.Screen name="sign-in" />
       </Stack.Protected>
       <Stack.Protected guard={stage === 'repositorySetup'} redirectTo={firstRoute}>

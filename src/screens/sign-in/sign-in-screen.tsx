@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { BackHeader, navigateBack } from '../../ui/back-header';
@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useApp } from '../shell/use-app';
+import { useRunAction } from '../shell/use-run-action';
 import { DeviceCodeForm } from './device-code-form';
 
 const OUTCOMES = {
@@ -45,7 +46,8 @@ const OUTCOMES = {
 } as const;
 
 export function SignInScreen(): ReactElement {
-  const { signInFlow } = useApp();
+  const { account, services, signInFlow } = useApp();
+  const runAction = useRunAction();
   const state = useStore(signInFlow.state);
   const { status } = state;
   const outcome =
@@ -57,6 +59,17 @@ export function SignInScreen(): ReactElement {
     void signInFlow.start();
     return () => signInFlow.stop();
   }, [signInFlow]);
+
+  // Approval changes the stage, which removes this screen before it can render `approved`.
+  useEffect(
+    () =>
+      account.state.subscribe(({ stage }) => {
+        if (stage !== 'repositorySetup') return;
+        services.systemUi.playHaptic('success');
+        runAction(() => services.systemUi.closeBrowser());
+      }),
+    [account, runAction, services],
+  );
 
   if (!outcome) return <DeviceCodeForm code={status === 'waiting' ? state : null} />;
 
