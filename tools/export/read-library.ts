@@ -10,12 +10,11 @@ import {
   type Album,
 } from '../../src/domain/cloud-library/index-files';
 import { isManifestEntry, type ManifestEntry } from '../../src/domain/cloud-library/manifest-entry';
+import { SEGMENTS_PER_REQUEST } from '../../src/domain/cloud-library/parse-segment';
 import { RepositoryUnavailableError } from '../../src/domain/failure';
 import type { RepositoryClient } from '../../src/domain/ports/repository-client';
 import { splitIntoChunks } from '../../src/domain/split-into-chunks';
 import { ExportError } from './export-error';
-
-const SEGMENTS_PER_REQUEST = 25;
 
 export interface StoredLibrary {
   /** The latest record of each item that is neither trashed nor deleted, oldest first. */

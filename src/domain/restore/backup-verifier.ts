@@ -4,11 +4,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppContext } from '../app-context';
 import type { Failure } from '../failure';
 import type { LiveQuery } from '../library/live-query';
-import { throwIfAborted } from '../ports/abort-error';
 import type { Worker } from '../worker';
 import { TransferTask } from './transfer-task';
 import { checkContents } from './verify/check-contents';
-import { checkListings, syncWithRecovery } from './verify/check-listings';
+import { checkIndexFiles } from './verify/check-index-files';
+import { checkListings } from './verify/check-listings';
 import { countDamagedItems, listDamagedItems, type DamagedItem } from './verify/damaged-items';
 import {
   storedCheck,
@@ -133,12 +133,13 @@ export class BackupVerifier implements Worker {
     this.publishCheck();
     if (!this.check?.contentCursor) await this.runListingCheck(signal);
     if (this.check?.kind === 'full') await this.runContentCheck(this.check, signal);
-    throwIfAborted(signal);
+    // No report is made about a repository that was deleted during the check.
+    await this.context.cloudLibrary.sync(signal);
     if (this.check) await this.finishCheck(this.check);
   }
 
   private async runListingCheck(signal: AbortSignal): Promise<void> {
-    const newPaths = await syncWithRecovery(this.context, signal);
+    const newPaths = await checkIndexFiles(this.context, signal);
     const recoveredPaths = [...new Set([...(this.check?.recoveredPaths ?? []), ...newPaths])];
     await this.updateCheck({ recoveredPaths, totalItemCount: await this.countItems() });
     this.publishCheck();

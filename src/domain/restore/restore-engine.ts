@@ -18,7 +18,7 @@ export type { FailedRestore, RestoreScope };
 /** A shorter sample says more about latency than about the link's rate. */
 const MIN_RATE_SAMPLE_MS = 3000;
 
-const storedIsPaused = new StoredValue('isRestorePaused', v.boolean(), false);
+const storedIsPaused = new StoredValue('is_restore_paused', v.boolean(), false);
 
 export interface RestorePlan {
   /** Items that the phone lacks, as far as its hashes are known. */
@@ -89,6 +89,7 @@ export class RestoreEngine implements Worker {
   }
 
   async planRestore(scope: RestoreScope): Promise<RestorePlan> {
+    await this.completeIndex(scope);
     const freeByteCount = await this.context.services.fileStore.getFreeByteCount();
     const plan = { itemCount: 0, byteCount: 0, onPhoneItemCount: 0, freeByteCount };
     for await (const items of listScopeItems(this.context, scope)) {
@@ -102,6 +103,7 @@ export class RestoreEngine implements Worker {
 
   /** Adds the items to the queue and runs it. Resolves with the number of items added. */
   async restoreItems(scope: RestoreScope): Promise<number> {
+    await this.completeIndex(scope);
     let addedCount = 0;
     await this.changeQueue(async () => {
       if (!this.hasQueuedJobs()) await this.queue.deleteAllJobs();
@@ -136,6 +138,14 @@ export class RestoreEngine implements Worker {
       tables: ['restore_jobs'],
       load: () => this.queue.listFailedJobs(limit),
     };
+  }
+
+  /** A new phone shows items while it still reads the index, and a scope must not lack the rest. */
+  private async completeIndex(scope: RestoreScope): Promise<void> {
+    const { cloudLibrary } = this.context;
+    const { headId, isApplied, unreadSegmentIndexes } = cloudLibrary.index.getPosition();
+    const isComplete = headId !== null && isApplied && unreadSegmentIndexes.length === 0;
+    if (!isComplete && scope.type !== 'items') await cloudLibrary.sync();
   }
 
   /** Applies `change` while no pass runs, then continues with the queue as it is afterwards. */

@@ -65,11 +65,10 @@ export class RestorePass {
   ) {}
 
   private async *listItems(): AsyncGenerator<RestoreItem> {
-    const { cloudLibrary, services } = this.context;
     for await (const jobs of this.queue.listQueuedJobs()) {
-      const entries = await cloudLibrary.index.findEntries(jobs.map(({ id }) => id));
+      const entries = await this.findEntries(jobs.map(({ id }) => id));
       for (const job of jobs) {
-        await services.clock.yieldToEventLoop();
+        await this.context.services.clock.yieldToEventLoop();
         throwIfAborted(this.options.signal);
         const item = await this.prepareItem(job, entries.get(job.id));
         if (item) yield item;
@@ -77,9 +76,18 @@ export class RestorePass {
     }
   }
 
+  /** A record is also absent while the index is rebuilt, so only a sync proves that it is gone. */
+  private async findEntries(hashes: string[]): Promise<Map<string, ManifestEntry>> {
+    const { cloudLibrary } = this.context;
+    const entries = await cloudLibrary.index.findEntries(hashes);
+    if (entries.size === hashes.length) return entries;
+    await cloudLibrary.sync(this.options.signal);
+    return cloudLibrary.index.findEntries(hashes);
+  }
+
   /** Returns null when the job needs no download in this pass. */
   private async prepareItem(job: QueuedJob, entry?: ManifestEntry): Promise<RestoreItem | null> {
-    if (!entry || !(await this.isVisible(job))) {
+    if (!entry || (await this.isTrashedOrDeleted(job))) {
       await this.queue.removeQueuedJob(job);
       return null;
     }
@@ -93,9 +101,9 @@ export class RestorePass {
     return null;
   }
 
-  private async isVisible(job: QueuedJob): Promise<boolean> {
+  private async isTrashedOrDeleted(job: QueuedJob): Promise<boolean> {
     const rowCount = await this.context.database.selectNumber(
-      "select count(*) from cloud_items where id = ? and visibility = 'visible'",
+      "select count(*) from cloud_items where id = ? and visibility != 'visible'",
       [job.id],
     );
     return rowCount > 0;

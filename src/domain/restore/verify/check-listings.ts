@@ -1,6 +1,5 @@
 import type { AppContext } from '../../app-context';
 import type { ManifestEntry } from '../../cloud-library/manifest-entry';
-import { RepositoryUnavailableError } from '../../failure';
 import { throwIfAborted } from '../../ports/abort-error';
 import { ROWS_PER_TASK, splitIntoChunks } from '../../split-into-chunks';
 import { listFilesWithThumbnail, recordDamage, type SuspectFile } from '../record-damage';
@@ -10,22 +9,6 @@ import {
   loadRepositoryListing,
   type RepositoryListing,
 } from './repository-listing';
-
-/** Syncs, and returns the index files that had to be restored from the history for that. */
-export async function syncWithRecovery(
-  { cloudLibrary }: AppContext,
-  signal: AbortSignal,
-): Promise<string[]> {
-  try {
-    await cloudLibrary.sync(signal);
-    return [];
-  } catch (error) {
-    if (error instanceof RepositoryUnavailableError && error.problem === 'unreadableIndex') {
-      return cloudLibrary.recoverIndex();
-    }
-    throw error;
-  }
-}
 
 function loadListing(context: AppContext, signal: AbortSignal): Promise<RepositoryListing> {
   const headId = context.cloudLibrary.index.getHeadId();

@@ -34,5 +34,9 @@ export type ContentCursor = v.InferOutput<typeof contentCursorSchema>;
 export type StoredCheck = v.InferOutput<typeof storedCheckSchema>;
 export type CheckReport = v.InferOutput<typeof checkReportSchema>;
 
-export const storedCheck = new StoredValue('unfinishedCheck', v.nullable(storedCheckSchema), null);
-export const storedReport = new StoredValue('lastCheckReport', v.nullable(checkReportSchema), null);
+export const storedCheck = new StoredValue('unfinished_check', v.nullable(storedCheckSchema), null);
+export const storedReport = new StoredValue(
+  'last_check_report',
+  v.nullable(checkReportSchema),
+  null,
+);
