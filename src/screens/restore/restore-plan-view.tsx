@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -34,10 +34,11 @@ export function RestorePlanView({ scope, onStart }: RestorePlanViewProps): React
     queryKey: ['restorePlan', scope, totals],
     queryFn: () => restore.planRestore(scope),
     enabled: hasIndex && totals !== undefined,
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
 
-  if (plan && plan.itemCount > 0)
+  if (hasIndex && plan && plan.itemCount > 0)
     return <RestorePlanForm scope={scope} plan={plan} onStart={onStart} />;
 
   function renderPlaceholder(): ReactElement {

@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
-import { useCallback, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -43,12 +43,12 @@ export function SetupScreen(): ReactElement {
   ];
   useAnnouncement(failureMessage);
 
-  // Focus also returns here after "Sign in again".
-  useFocusEffect(
-    useCallback(() => {
-      void repositorySetup.run();
-    }, [repositorySetup]),
-  );
+  // Focus also returns here after "Sign in again". useFocusEffect does not fire on a screen that
+  // a guard has redirected to.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) void repositorySetup.run();
+  }, [isFocused, repositorySetup]);
 
   return (
     <FormScreen
