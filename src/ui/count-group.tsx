@@ -28,6 +28,8 @@ export function CountGroup({ counts }: { counts: LabelledCount[] }): ReactElemen
             variant="title"
             color={isFailure && count > 0 ? 'error' : 'textPrimary'}
             isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
             {formatNumber(count)}
           </AppText>
@@ -43,5 +45,5 @@ export function CountGroup({ counts }: { counts: LabelledCount[] }): ReactElemen
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   row: { flexDirection: 'row' },
-  column: { flexGrow: 1 },
+  column: { flex: 1 },
 });

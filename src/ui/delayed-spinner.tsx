@@ -26,7 +26,8 @@ export function DelayedSpinner({
     <View style={[styles.container, shouldFill && styles.fill]}>
       {isVisible && (
         <ActivityIndicator
-          aria-label="Loading"
+          accessible
+          accessibilityLabel="Loading"
           color={colors[color]}
           size={shouldFill ? 'large' : 'small'}
         />

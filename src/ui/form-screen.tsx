@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from './screen';
+import { createThemedStyles } from './theme/create-themed-styles';
 import { sizes, spacing } from './theme/tokens';
 import { useIsLargeText } from './use-is-large-text';
 
@@ -27,6 +28,7 @@ export function FormScreen({
   isAboveTabBar = false,
   children,
 }: FormScreenProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
@@ -51,14 +53,19 @@ export function FormScreen({
         <View style={[columnStyle, styles.content]}>{children}</View>
         {!isFooterFixed && footerView}
       </ScrollView>
-      {isFooterFixed && footerView}
+      {isFooterFixed && <View style={isGrouped && styles.dividedFooter}>{footerView}</View>}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   scrollContent: { flexGrow: 1 },
   column: { width: '100%', maxWidth: sizes.maxFormWidth, alignSelf: 'center' },
   content: { flexGrow: 1, gap: spacing.xl, paddingVertical: spacing.sm },
   footer: { gap: spacing.md, paddingTop: spacing.md },
-});
+  dividedFooter: {
+    borderTopWidth: 1,
+    borderTopColor: colors.surfaceMuted,
+    backgroundColor: colors.background,
+  },
+}));

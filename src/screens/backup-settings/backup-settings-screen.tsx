@@ -49,7 +49,7 @@ export function BackupSettingsScreen(): ReactElement {
       }
     >
       <View style={styles.introduction}>
-        <PageTitle title="Choose what to back up" />
+        <PageTitle title="Choose what to back&nbsp;up" />
         <Notice icon={Info} tone="warning" message={LIMITS_NOTICE} />
       </View>
       <ScopeSection />

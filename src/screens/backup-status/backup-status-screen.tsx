@@ -30,7 +30,6 @@ export function BackupStatusScreen(): ReactElement {
       onEndReached={loadMoreRows}
     >
       <BackupSummary />
-      <CurrentUploadSection />
     </ListScreen>
   );
 }
@@ -68,6 +67,7 @@ function BackupSummary(): ReactElement {
           action={openAppSettings}
         />
       )}
+      <CurrentUploadSection />
       {lastBackupAtMs !== null && (
         <ListSection>
           <ValueRow title="Last backup" value={formatRecentTime(lastBackupAtMs, services.clock)} />

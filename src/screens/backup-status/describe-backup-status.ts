@@ -137,7 +137,9 @@ export function describeBackupStatus(
     case 'complete':
       return {
         chipLabel: 'Backed up',
-        title: status.isPartial ? 'Your chosen photos are backed up' : 'Everything is backed up',
+        title: status.isPartial
+          ? 'Your chosen photos are backed\u00A0up'
+          : 'Everything is backed up',
         icon: CloudCheck,
         tone: 'accent',
       };

@@ -47,7 +47,7 @@ export function RestoreProgressView(): ReactElement {
           counts={[
             { label: 'Restored', count: state.restoredItemCount },
             state.status.kind === 'finished'
-              ? { label: 'Already here', count: state.skippedItemCount }
+              ? { label: 'Skipped', count: state.skippedItemCount }
               : { label: 'Waiting', count: countWaitingItems(state) },
             { label: 'Failed', count: state.failedItemCount, isFailure: true },
           ]}
@@ -65,7 +65,7 @@ function countWaitingItems(state: RestoreState): number {
 }
 
 function useRestoreActions({ status, failedItemCount }: RestoreState): StatusActions {
-  const { restore } = useApp();
+  const { backup, restore } = useApp();
   const runAction = useRunAction();
   const { allowCellular, openAppSettings, signInAgain } = useCommonActions();
   const resume = (): void => runAction(() => restore.resume());
@@ -79,6 +79,11 @@ function useRestoreActions({ status, failedItemCount }: RestoreState): StatusAct
     },
   };
 
+  async function resumeWithPermission(): Promise<void> {
+    await backup.requestPermission();
+    await restore.resume();
+  }
+
   switch (status.kind) {
     case 'restoring':
     case 'offline':
@@ -88,7 +93,10 @@ function useRestoreActions({ status, failedItemCount }: RestoreState): StatusAct
     case 'cellularBlocked':
       return { primaryAction: allowCellular, secondaryAction: pause };
     case 'permissionDenied':
-      return { primaryAction: openAppSettings };
+      return {
+        primaryAction: openAppSettings,
+        secondaryAction: { label: 'Try again', onPress: () => runAction(resumeWithPermission) },
+      };
     case 'stopped':
       return { primaryAction: status.failure.kind === 'unauthorized' ? signInAgain : tryAgain };
     case 'idle':

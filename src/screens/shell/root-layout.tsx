@@ -1,10 +1,12 @@
 import { DefaultTheme, Stack, ThemeProvider, type Theme as NavigationTheme } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { AccountState } from '../../domain/account/account-manager';
 import { useTheme, type Theme } from '../../ui/theme/theme';
 import { ToastProvider } from '../../ui/toast/toast-provider';
+import { ErrorScreen } from './error-screen';
 import { SignInGuardProvider } from './sign-in-guard';
 import { useApp } from './use-app';
 import { useIsDemo } from './use-is-demo';
@@ -36,9 +38,11 @@ export function RootLayout(): ReactElement {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
     <ThemeProvider value={navigationTheme}>
-      <ToastProvider>
-        <RootStack />
-      </ToastProvider>
+      <SafeAreaProvider>
+        <ToastProvider>
+          <RootStack />
+        </ToastProvider>
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }
@@ -60,6 +64,7 @@ function RootStack(): ReactElement {
   return (
     <Stack
       screenOptions={{ headerShown: false }}
+      unstable_screenErrorBoundary={ErrorScreen}
       screenLayout={({ children }) => <SignInGuardProvider>{children}</SignInGuardProvider>}
     >
       <Stack.Protected guard={isReady || isDemo} redirectTo={firstRoute}>

@@ -77,7 +77,7 @@ export function describeReport(
       icon: ShieldAlert,
       tone: 'error',
       title: 'Some files need repair',
-      message: `${formatNumber(damagedItemCount)} of ${checkedItems} had a missing or damaged file. This phone can replace ${repairableItemCount === 0 ? 'none of them' : formatNumber(repairableItemCount)}.`,
+      message: `${formatNumber(damagedItemCount)} of ${checkedItems} had a missing or damaged file. This phone can replace ${repairableItemCount === 0 ? 'none' : formatNumber(repairableItemCount)} of them.`,
     };
   }
   if (invalidRecordCount > 0) {

@@ -43,7 +43,7 @@ export function ListScreen<Row>({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         ListHeaderComponent={
-          <View style={[styles.column, styles.header]}>
+          <View style={[styles.column, Boolean(children) && styles.header]}>
             {children}
             {rowsTitle !== undefined && rows.length > 0 && <ListSectionTitle title={rowsTitle} />}
           </View>

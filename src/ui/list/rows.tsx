@@ -74,7 +74,8 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
       trailing={
         <View>
           <Switch
-            aria-label={content.title}
+            accessible
+            accessibilityLabel={content.title}
             value={isOn}
             onValueChange={onChange}
             thumbColor={colors.switchThumb}
