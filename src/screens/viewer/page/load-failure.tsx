@@ -1,0 +1,64 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Failure } from '../../../domain/failure';
+import { AppText } from '../../../ui/app-text';
+import { Button } from '../../../ui/button';
+import { Chip } from '../../../ui/chip';
+import { useIsOffline } from '../../cloud/use-is-offline';
+import { describeFailure } from '../../shell/describe-failure';
+import { useApp } from '../../shell/use-app';
+import { useCommonActions } from '../../shell/use-common-actions';
+import { MediaCard } from './media-card';
+
+interface LoadFailureProps {
+  title: string;
+  failure: Failure;
+  /** Also called when the phone reconnects to Wi-Fi. */
+  onRetry: () => void;
+}
+
+export function LoadFailure({ title, failure, onRetry }: LoadFailureProps): ReactElement {
+  const { connection, access, services } = useApp();
+  const { signInAgain } = useCommonActions();
+  const isOffline = useIsOffline();
+  const isUnauthorized = useStore(access.state, (state) => state.isUnauthorized);
+  const retry = useEffectEvent(onRetry);
+
+  useEffect(
+    () =>
+      connection.subscribe(({ connectionType }, previous) => {
+        if (connectionType === 'wifi' && previous.connectionType !== 'wifi') retry();
+      }),
+    [connection],
+  );
+
+  if (isOffline && failure.kind === 'unreachable') {
+    return (
+      <View style={styles.notice}>
+        <Chip icon={WifiOff} label="Offline. Showing a preview." />
+      </View>
+    );
+  }
+  const action =
+    failure.kind === 'unauthorized' && isUnauthorized
+      ? signInAgain
+      : { label: 'Try again', onPress: onRetry };
+  return (
+    <MediaCard>
+      <AppText variant="bodyStrong" color="onMedia" role="alert" isCentered>
+        {title}
+      </AppText>
+      {failure.kind !== 'unknown' && (
+        <AppText variant="bodySmall" color="textSecondary" isCentered>
+          {describeFailure(failure, services.clock)}
+        </AppText>
+      )}
+      <Button {...action} variant="text" isCompact />
+    </MediaCard>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { pointerEvents: 'none' } });
