@@ -32,7 +32,7 @@ export function AlbumSelectionActions({
     <>
       <SelectionActions
         selection={selection}
-        actionNames={['favourite', 'share', 'save', 'removeFromAlbum', 'addToAlbum', 'trash']}
+        actionNames={['favourite', 'removeFromAlbum', 'share', 'save', 'addToAlbum', 'trash']}
         onRemoveFromAlbum={(itemIds) => guard(() => setRemovedIds(itemIds))}
       />
       {removedIds && (

@@ -9,11 +9,12 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { ItemId } from '../../domain/library/library-item';
 import { MenuSheet } from '../../ui/sheet/menu-sheet';
+import { LARGE_FONT_SCALE } from '../../ui/theme/tokens';
 import type { Selection } from '../media-grid/selection';
 import { useIsSelecting, useSelectedCount } from '../media-grid/use-selection';
 import { SelectionActionBar, type SelectionAction } from '../shell/selection-action-bar';
@@ -23,7 +24,8 @@ import { useItemActions } from './use-item-actions';
 
 export const SHARE_ICON = Platform.OS === 'android' ? Share2 : Share;
 
-const MAX_BAR_ACTION_COUNT = 5;
+/** Fits the longest label on one line, at the default text size. */
+const MIN_BAR_ACTION_WIDTH = 76;
 /** Spares a query for each step of a drag. */
 const FAVOURITE_CHECK_DELAY_MS = 100;
 
@@ -54,13 +56,14 @@ export function SelectionActions({
   const isSelecting = useIsSelecting(selection);
   const selectedCount = useSelectedCount(selection);
   const areAllFavourites = useAreAllFavourites(selection);
+  const { width, fontScale } = useWindowDimensions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function bindToSelection(action: ((itemIds: ItemId[]) => void) | undefined): () => void {
     return () => action?.(selection.getItemIds());
   }
 
-  const actionsByName: Record<SelectionActionName, SelectionAction> = {
+  const actionsByName: Record<SelectionActionName, SelectionAction & { barLabel?: string }> = {
     favourite: {
       icon: areAllFavourites ? HeartOff : Heart,
       label: areAllFavourites ? 'Unfavourite' : 'Favourite',
@@ -75,6 +78,7 @@ export function SelectionActions({
     save: {
       icon: Download,
       label: 'Save to phone',
+      barLabel: 'Save',
       onPress: bindToSelection(itemActions.saveToPhone),
     },
     removeFromAlbum: {
@@ -85,6 +89,7 @@ export function SelectionActions({
     trash: {
       icon: Trash,
       label: 'Move to Trash',
+      barLabel: 'Trash',
       isDestructive: true,
       onPress: bindToSelection(itemActions.moveToTrash),
     },
@@ -100,9 +105,15 @@ export function SelectionActions({
       onPress: bindToSelection(itemActions.deletePermanently),
     },
   };
-  const barActions = actionNames.map((name) => actionsByName[name]);
-  const menuActions =
-    barActions.length > MAX_BAR_ACTION_COUNT ? barActions.splice(MAX_BAR_ACTION_COUNT - 1) : [];
+  const actions = actionNames.map((name) => actionsByName[name]);
+  const slotCount = Math.floor(
+    width / (MIN_BAR_ACTION_WIDTH * Math.min(fontScale, LARGE_FONT_SCALE)),
+  );
+  const menuActions = actions.length > slotCount ? actions.splice(slotCount - 1) : [];
+  const barActions: SelectionAction[] = actions.map(({ barLabel, ...action }) => ({
+    ...action,
+    label: barLabel ?? action.label,
+  }));
   if (menuActions.length > 0)
     barActions.push({ icon: Ellipsis, label: 'More', onPress: () => setIsMenuOpen(true) });
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import type { ItemId } from '../../domain/library/library-item';
+import { PHONE_ID_PREFIX, type ItemId } from '../../domain/library/library-item';
 import { formatCount } from '../../ui/format/numbers';
 import { ConfirmationSheet } from '../../ui/sheet/confirmation-sheet';
 import { useToast } from '../../ui/toast/toast-provider';
@@ -72,8 +72,16 @@ export function useItemActions(onComplete?: () => void): ItemActions {
   }
 
   async function moveToTrash(itemIds: ItemId[]): Promise<void> {
+    const phoneItems = await browser.listItems(
+      itemIds.filter((itemId) => itemId.startsWith(PHONE_ID_PREFIX)),
+    );
+    const backedUpCount = itemIds.length - phoneItems.filter((item) => item.hash === null).length;
+    if (backedUpCount === 0) {
+      showToast('Only backed-up items can be moved to Trash');
+      return;
+    }
     await editor.moveToTrash(itemIds);
-    showToast(`${formatCount(itemIds.length)} moved to Trash`, {
+    showToast(`${formatCount(backedUpCount)} moved to Trash`, {
       label: 'Undo',
       onPress: () => runAction(() => editor.restoreFromTrash(itemIds)),
     });

@@ -1,5 +1,13 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -16,13 +24,16 @@ import { Icon } from '../../ui/icon';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles';
 import { durationsMs, radii, sizes, spacing } from '../../ui/theme/tokens';
 import { useApp } from '../shell/use-app';
-import { findAdjacentMonthStart, findBlock, getMonth } from './grid-layout';
-import { getItemIndexAtFraction, type GridViewport } from './grid-viewport';
+import { findAdjacentMonthStart } from './grid-layout';
+import type { GridViewport } from './grid-viewport';
 import { useLatestTask } from './use-latest-task';
 
 const THUMB_WIDTH = 32;
 const THUMB_HEIGHT = 48;
+const TRACK_MARGIN = spacing.sm;
 const HIDE_DELAY_MS = 1_500;
+/** Each jump loads a screen of items, so the grid follows the thumb at this interval. */
+const JUMP_INTERVAL_MS = 120;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface DateScrubberHandle {
@@ -40,43 +51,56 @@ export function DateScrubber({ ref, viewport, bottomInset }: DateScrubberProps):
   const styles = useStyles();
   const { systemUi } = useApp().services;
   const runLatestTask = useLatestTask();
-  const { layout } = viewport;
-  const [itemIndex, setItemIndex] = useState(0);
+  const [month, setMonth] = useState(() =>
+    viewport.findMonthAtFraction(viewport.getScrollFraction()),
+  );
   const [isScrolling, setIsScrolling] = useState(false);
   const [isDragging, setIsDragging] = useState(false);
-  const trackLength = useSharedValue(1);
+  const hideTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const trackLength = Math.max(viewport.height - bottomInset - 2 * TRACK_MARGIN - THUMB_HEIGHT, 1);
   const thumbFraction = useSharedValue(0);
   const dragStart = useSharedValue({ fraction: 0, absoluteY: 0 });
-  const month = getMonth(findBlock(layout, itemIndex).day);
   const isVisible = isScrolling || isDragging;
+
+  const showBriefly = (): void => {
+    setIsScrolling(true);
+    clearTimeout(hideTimerRef.current);
+    hideTimerRef.current = setTimeout(() => setIsScrolling(false), HIDE_DELAY_MS);
+  };
+  useEffect(() => () => clearTimeout(hideTimerRef.current), []);
 
   useImperativeHandle(ref, () => ({
     followScroll: () => {
-      setIsScrolling(true);
       if (isDragging) return;
       const fraction = viewport.getScrollFraction();
-      thumbFraction.set(withTiming(fraction, { duration: durationsMs.short }));
-      setItemIndex(getItemIndexAtFraction(layout, fraction));
+      thumbFraction.set(fraction);
+      setMonth(viewport.findMonthAtFraction(fraction));
+      showBriefly();
     },
   }));
 
-  // `itemIndex` changes as the grid scrolls, which restarts the delay.
-  useEffect(() => {
-    if (!isScrolling || isDragging) return undefined;
-    const timer = setTimeout(() => setIsScrolling(false), HIDE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isScrolling, isDragging, itemIndex]);
-
   const scrubToFraction = (fraction: number): void => {
-    const targetIndex = getItemIndexAtFraction(layout, fraction);
-    if (getMonth(findBlock(layout, targetIndex).day) !== month) systemUi.playHaptic('selection');
-    setItemIndex(targetIndex);
-    runLatestTask(() => viewport.scrollToFraction(fraction));
+    runLatestTask(async () => {
+      viewport.scrollToFraction(fraction);
+      await new Promise<void>((resolve) => setTimeout(resolve, JUMP_INTERVAL_MS));
+    });
+    setMonth(viewport.findMonthAtFraction(fraction));
   };
 
+  const finishDrag = (): void => {
+    setIsDragging(false);
+    showBriefly();
+  };
+
+  const playMonthHaptic = useEffectEvent(() => {
+    if (isDragging) systemUi.playHaptic('selection');
+  });
+  useEffect(() => playMonthHaptic(), [month]);
+
   function jumpToAdjacentMonth(direction: 'older' | 'newer'): void {
-    const targetIndex = findAdjacentMonthStart(layout, itemIndex, direction);
-    if (targetIndex !== null) scrubToFraction(targetIndex / (layout.itemCount - 1));
+    const itemIndex = viewport.findItemAtFraction(viewport.getScrollFraction());
+    const targetIndex = findAdjacentMonthStart(viewport.geometry.layout, itemIndex, direction);
+    if (targetIndex !== null) scrubToFraction(viewport.getFractionOfDay(targetIndex));
   }
 
   const drag = usePanGesture({
@@ -88,32 +112,24 @@ export function DateScrubber({ ref, viewport, bottomInset }: DateScrubberProps):
     },
     onUpdate: ({ absoluteY }) => {
       const start = dragStart.get();
-      const fraction = clamp(
-        start.fraction + (absoluteY - start.absoluteY) / trackLength.get(),
-        0,
-        1,
-      );
+      const fraction = clamp(start.fraction + (absoluteY - start.absoluteY) / trackLength, 0, 1);
       thumbFraction.set(fraction);
       scheduleOnRN(scrubToFraction, fraction);
     },
     onFinalize: () => {
-      scheduleOnRN(setIsDragging, false);
+      scheduleOnRN(finishDrag);
     },
   });
 
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: thumbFraction.get() * trackLength.get() }],
+    transform: [{ translateY: thumbFraction.get() * trackLength }],
   }));
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isVisible ? 1 : 0, { duration: durationsMs.medium }),
   }));
 
   return (
-    <View
-      testID="scrubber-track"
-      style={[styles.track, { bottom: bottomInset + spacing.sm }]}
-      onLayout={({ nativeEvent }) => trackLength.set(nativeEvent.layout.height - THUMB_HEIGHT)}
-    >
+    <View style={styles.track}>
       <Animated.View style={[styles.slider, positionStyle]}>
         {isDragging && (
           <View style={styles.label}>
@@ -145,7 +161,14 @@ export function DateScrubber({ ref, viewport, bottomInset }: DateScrubberProps):
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { position: 'absolute', top: spacing.sm, start: 0, end: 0, pointerEvents: 'box-none' },
+  track: {
+    position: 'absolute',
+    top: TRACK_MARGIN,
+    bottom: 0,
+    start: 0,
+    end: 0,
+    pointerEvents: 'box-none',
+  },
   slider: {
     height: THUMB_HEIGHT,
     flexDirection: 'row',

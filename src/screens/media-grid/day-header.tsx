@@ -5,11 +5,12 @@ import { useStore } from 'zustand';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { formatDay, formatMonth } from '../../ui/format/dates';
-import { sizes, spacing } from '../../ui/theme/tokens';
+import { spacing } from '../../ui/theme/tokens';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useLibrary } from '../shell/use-library';
 import { useLiveQuery } from '../shell/use-live-query';
 import type { GridContext } from './grid-context';
+import { getHeaderHeight } from './grid-geometry';
 import type { GridBlock } from './grid-layout';
 import { querySelectableIds } from './query-selectable-ids';
 import { useIsSelecting } from './use-selection';
@@ -24,23 +25,29 @@ export function DayHeader({ grid, block }: DayHeaderProps): ReactElement {
   const isSelecting = useIsSelecting(grid.selection);
   const dayTitle = formatDay(block.day, grid.today);
   return (
-    <View>
+    <View style={[styles.header, { height: getHeaderHeight(block, grid.metrics) }]}>
       {block.isFirstOfMonth && (
         <AppText
           variant="title"
           role="heading"
-          style={[styles.month, block.firstItemIndex === 0 && styles.firstMonth]}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.month}
         >
           {formatMonth(block.day)}
         </AppText>
       )}
-      <View style={styles.day}>
-        <AppText variant="label" role="heading" style={styles.dayTitle}>
+      <View style={[styles.day, { height: grid.metrics.dayTitleHeight }]}>
+        <AppText
+          variant="label"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.dayTitle}
+        >
           {dayTitle}
         </AppText>
-        {isSelecting && (
-          <SelectDayButton key={block.day} grid={grid} block={block} dayTitle={dayTitle} />
-        )}
+        {isSelecting && <SelectDayButton grid={grid} block={block} dayTitle={dayTitle} />}
       </View>
     </View>
   );
@@ -75,14 +82,13 @@ function SelectDayButton({
 }
 
 const styles = StyleSheet.create({
-  month: { paddingTop: spacing.xl, paddingHorizontal: spacing.lg },
-  firstMonth: { paddingTop: spacing.sm },
+  header: { justifyContent: 'flex-end' },
+  month: { paddingHorizontal: spacing.lg },
   day: {
-    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     paddingStart: spacing.lg,
     paddingEnd: spacing.xs,
   },
-  dayTitle: { flex: 1, paddingVertical: spacing.sm },
+  dayTitle: { flex: 1 },
 });

@@ -1,7 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../ui/banner';
+import { spacing } from '../../ui/theme/tokens';
 import { useLibrary } from '../shell/use-library';
 import { useLiveQuery } from '../shell/use-live-query';
 import { DayHeader } from './day-header';
@@ -21,7 +23,7 @@ export const GridBlockView = memo(function GridBlockView({
   block,
 }: GridBlockViewProps): ReactElement {
   const { browser } = useLibrary();
-  const { collection, layout, lockedAlbumId } = grid;
+  const { collection, layout, metrics, lockedAlbumId } = grid;
   const itemsQuery = useItemWindow(collection, getBlockWindow(layout, block));
   // The window continues into older days.
   const items = itemsQuery.data?.filter((item) => item.day === block.day) ?? [];
@@ -36,12 +38,11 @@ export const GridBlockView = memo(function GridBlockView({
   function renderTile(tileIndex: number): ReactElement | null {
     const item = items[tileIndex];
     if (!item) return null;
-    // A key by position lets FlashList reuse the tile's views for another item.
     return (
       <MediaTile
-        key={tileIndex}
+        key={item.id}
         item={item}
-        size={grid.tileSize}
+        size={metrics.tileSize}
         selection={grid.selection}
         shouldShowBackupState={grid.shouldShowBackupState}
         isLocked={lockedIds?.includes(item.id) ?? false}
@@ -53,20 +54,29 @@ export const GridBlockView = memo(function GridBlockView({
   return (
     <>
       {block.offset === 0 && <DayHeader grid={grid} block={block} />}
-      {itemsQuery.isLoadingError && (
-        <Banner
-          icon={CircleAlert}
-          tone="error"
-          message="Couldn't load these items."
-          action={{ label: 'Try again', onPress: () => void itemsQuery.refetch() }}
+      <View>
+        <TileRows
+          tileCount={block.itemCount}
+          columnCount={layout.columnCount}
+          tileSize={metrics.tileSize}
+          renderTile={renderTile}
         />
-      )}
-      <TileRows
-        tileCount={block.itemCount}
-        columnCount={layout.columnCount}
-        tileSize={grid.tileSize}
-        renderTile={renderTile}
-      />
+        {itemsQuery.isLoadingError && (
+          <View style={styles.error}>
+            <Banner
+              icon={CircleAlert}
+              tone="error"
+              message="Couldn't load these items."
+              action={{ label: 'Try again', onPress: () => void itemsQuery.refetch() }}
+            />
+          </View>
+        )}
+      </View>
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  // Covers the placeholders, because a block's height must not depend on its content.
+  error: { position: 'absolute', top: spacing.sm, start: 0, end: 0 },
 });

@@ -1,5 +1,6 @@
 import type { Collection } from '../../domain/library/collection';
 import type { LibraryItem } from '../../domain/library/library-item';
+import type { GridMetrics } from './grid-geometry';
 import type { GridLayout } from './grid-layout';
 import type { Selection } from './selection';
 
@@ -7,7 +8,7 @@ import type { Selection } from './selection';
 export interface GridContext {
   collection: Collection;
   layout: GridLayout;
-  tileSize: number;
+  metrics: GridMetrics;
   selection: Selection;
   shouldShowBackupState: boolean;
   /** The album whose members cannot be selected. */

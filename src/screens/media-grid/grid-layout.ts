@@ -1,10 +1,7 @@
 import type { DayCount, ItemWindow } from '../../domain/library/collection';
 
-/**
- * FlashList spends about 4 µs on each list item without a JIT, visible or not. For 100,000 items,
- * that is 170 ms with one list item a row, and under 40 ms with blocks of this many rows.
- */
-export const MAX_ROWS_PER_BLOCK = 6;
+/** Fewer rows would mean more blocks to build and more queries; more would lengthen each render. */
+const MAX_ROWS_PER_BLOCK = 4;
 
 /** One list item: consecutive rows of one day, read with one query. */
 export interface GridBlock {
@@ -23,13 +20,6 @@ export interface GridLayout {
   blocks: GridBlock[];
   columnCount: number;
   itemCount: number;
-  rowCount: number;
-}
-
-export interface GridCell {
-  blockIndex: number;
-  rowIndex: number;
-  columnIndex: number;
 }
 
 export function getMonth(day: string): string {
@@ -38,7 +28,7 @@ export function getMonth(day: string): string {
 
 export function buildGridLayout(dayCounts: readonly DayCount[], columnCount: number): GridLayout {
   const blockCapacity = columnCount * MAX_ROWS_PER_BLOCK;
-  const layout: GridLayout = { blocks: [], columnCount, itemCount: 0, rowCount: 0 };
+  const layout: GridLayout = { blocks: [], columnCount, itemCount: 0 };
   let previousMonth = '';
   for (const { day, itemCount: dayItemCount } of dayCounts) {
     const month = getMonth(day);
@@ -55,20 +45,25 @@ export function buildGridLayout(dayCounts: readonly DayCount[], columnCount: num
         isFirstOfMonth: month !== previousMonth,
       });
       layout.itemCount += itemCount;
-      layout.rowCount += rowCount;
       previousMonth = month;
     }
   }
   return layout;
 }
 
-/** The block that holds `itemIndex`, or the nearest block when the index is out of range. */
-function findBlockIndex({ blocks }: GridLayout, itemIndex: number): number {
+/**
+ * A binary search for the last block that satisfies `isAtOrBefore`, which must be true for a prefix
+ * of the blocks. Returns 0 when no block does.
+ */
+export function findLastBlockIndex(
+  layout: GridLayout,
+  isAtOrBefore: (block: GridBlock, blockIndex: number) => boolean,
+): number {
   let lowIndex = 0;
-  let highIndex = blocks.length - 1;
+  let highIndex = layout.blocks.length - 1;
   while (lowIndex < highIndex) {
     const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
-    if (getBlock(blocks, middleIndex).firstItemIndex <= itemIndex) {
+    if (isAtOrBefore(getBlock(layout, middleIndex), middleIndex)) {
       lowIndex = middleIndex;
     } else {
       highIndex = middleIndex - 1;
@@ -77,41 +72,33 @@ function findBlockIndex({ blocks }: GridLayout, itemIndex: number): number {
   return lowIndex;
 }
 
-export function getBlock(blocks: readonly GridBlock[], blockIndex: number): GridBlock {
+export function getBlock({ blocks }: GridLayout, blockIndex: number): GridBlock {
   const block = blocks[blockIndex];
   if (!block) throw new RangeError(`blockIndex ${blockIndex} is outside ${blocks.length} blocks`);
   return block;
 }
 
+/** The block that holds `itemIndex`, or the nearest block when the index is out of range. */
+export function findBlockIndex(layout: GridLayout, itemIndex: number): number {
+  return findLastBlockIndex(layout, (block) => block.firstItemIndex <= itemIndex);
+}
+
 export function findBlock(layout: GridLayout, itemIndex: number): GridBlock {
-  return getBlock(layout.blocks, findBlockIndex(layout, itemIndex));
+  return getBlock(layout, findBlockIndex(layout, itemIndex));
 }
 
-/** The cell of `itemIndex`, or of the last item when the index is beyond it. */
-export function findCell(layout: GridLayout, itemIndex: number): GridCell {
-  const blockIndex = findBlockIndex(layout, itemIndex);
-  const block = getBlock(layout.blocks, blockIndex);
-  const indexInBlock = Math.min(itemIndex - block.firstItemIndex, block.itemCount - 1);
-  return {
-    blockIndex,
-    rowIndex: Math.floor(indexInBlock / layout.columnCount),
-    columnIndex: indexInBlock % layout.columnCount,
-  };
-}
-
-/**
- * The item in `cell`. A cell outside the block's items gives the nearest of them, with `isExact`
- * false. A negative `rowIndex` is a position in the block's header.
- */
-export function findItemInCell(
-  layout: GridLayout,
-  cell: GridCell,
-): { itemIndex: number; isExact: boolean } {
-  const block = getBlock(layout.blocks, cell.blockIndex);
-  const columnIndex = Math.min(Math.max(cell.columnIndex, 0), layout.columnCount - 1);
-  const indexInBlock = cell.rowIndex * layout.columnCount + columnIndex;
-  const nearestIndex = Math.min(Math.max(indexInBlock, 0), block.itemCount - 1);
-  return { itemIndex: block.firstItemIndex + nearestIndex, isExact: nearestIndex === indexInBlock };
+/** The index of item `offset` of `day`, or of the nearest newer item when there is no such item. */
+export function findItemIndex(layout: GridLayout, day: string, offset: number): number {
+  const block = getBlock(
+    layout,
+    findLastBlockIndex(
+      layout,
+      (other) => other.day > day || (other.day === day && other.offset <= offset),
+    ),
+  );
+  if (block.day < day) return 0;
+  const indexInBlock = block.day === day ? offset - block.offset : Infinity;
+  return block.firstItemIndex + Math.min(indexInBlock, block.itemCount - 1);
 }
 
 /** The window of `itemCount` items that starts at `itemIndex`. */

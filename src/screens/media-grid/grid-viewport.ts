@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
-
-import { findCell, findItemInCell, getBlock, type GridBlock, type GridLayout } from './grid-layout';
+import type { GridGeometry, ItemHit } from './grid-geometry';
+import { findBlock, findItemIndex, getItemWindow, getMonth } from './grid-layout';
 
 /** Relative to the top left of the grid's visible area. */
 export interface Point {
@@ -8,106 +7,106 @@ export interface Point {
   y: number;
 }
 
-/**
- * Converts between item indexes and positions on screen. FlashList knows only the heights of the
- * blocks that it has drawn, and a header grows with the text size, so every position is measured
- * up from the bottom of a block, where its rows end.
- */
+export interface Scroller {
+  getOffset(): number;
+  scrollTo(offset: number): void;
+}
+
+export interface ViewportFrame {
+  height: number;
+  /** The heights of what scrolls above the first block and below the last. */
+  headerHeight: number;
+  footerHeight: number;
+}
+
+/** The visible part of a grid, for one geometry and one frame. */
 export class GridViewport {
+  readonly height: number;
+  readonly maxOffset: number;
+  private readonly headerHeight: number;
+
   constructor(
-    private readonly list: FlashListRef<GridBlock>,
-    readonly layout: GridLayout,
-    /** The size of a tile plus the gap. */
-    private readonly tilePitch: number,
-  ) {}
-
-  getHeight(): number {
-    return this.list.getWindowSize().height;
+    readonly geometry: GridGeometry,
+    private readonly scroller: Scroller,
+    { height, headerHeight, footerHeight }: ViewportFrame,
+  ) {
+    this.height = height;
+    this.headerHeight = headerHeight;
+    this.maxOffset = Math.max(headerHeight + geometry.height + footerHeight - height, 0);
   }
 
-  isAtTop(): boolean {
-    return this.list.getAbsoluteLastScrollOffset() <= 0;
+  findItemAt({ x, y }: Point): ItemHit {
+    return this.geometry.findItemAt(x, this.scroller.getOffset() + y - this.headerHeight);
   }
 
-  isHeaderVisible(): boolean {
-    return this.list.getAbsoluteLastScrollOffset() < this.list.getFirstItemOffset();
-  }
-
-  /** The item nearest to `point`. `isExact` tells whether the point is on its tile. */
-  findItemAt({ x, y }: Point): { itemIndex: number; isExact: boolean } {
-    const lastBlockIndex = this.layout.blocks.length - 1;
-    let blockIndex = Math.min(Math.max(this.list.getFirstVisibleIndex(), 0), lastBlockIndex);
-    while (blockIndex < lastBlockIndex && this.getRowTop(blockIndex + 1, 0) <= y) blockIndex += 1;
-    return findItemInCell(this.layout, {
-      blockIndex,
-      rowIndex: Math.floor((y - this.getRowTop(blockIndex, 0)) / this.tilePitch),
-      columnIndex: Math.floor(x / this.tilePitch),
-    });
-  }
-
-  getVisibleItemRange(): { firstIndex: number; lastIndex: number } {
-    return {
-      firstIndex: this.findItemAt({ x: 0, y: 0 }).itemIndex,
-      lastIndex: this.findItemAt({ x: Infinity, y: this.getHeight() }).itemIndex,
-    };
-  }
-
-  /** The distance from the top of the visible area to the item's tile. */
-  getItemTop(itemIndex: number): number {
-    const { blockIndex, rowIndex } = findCell(this.layout, itemIndex);
-    return this.getRowTop(blockIndex, rowIndex);
-  }
-
-  /** Scrolls until `getItemTop(itemIndex)` is `top`, as far as the content allows. */
-  scrollToItem(itemIndex: number, top: number): Promise<void> {
-    const { blockIndex, rowIndex } = findCell(this.layout, itemIndex);
-    return this.list.scrollToIndex({
-      index: blockIndex,
-      viewPosition: 1,
-      viewOffset: this.getHeight() - this.getHeightFromRow(blockIndex, rowIndex) - top,
-    });
-  }
-
-  /** From 0 to 1. The inverse of `scrollToFraction`. */
+  /** From 0 to 1. */
   getScrollFraction(): number {
-    const { firstIndex, lastIndex } = this.getVisibleItemRange();
-    const hiddenItemCount = this.layout.itemCount - (lastIndex - firstIndex + 1);
-    return hiddenItemCount > 0 ? firstIndex / hiddenItemCount : 0;
+    return this.getFractionAtOffset(this.scroller.getOffset());
   }
 
-  /** Shows the item at `fraction` of the collection at the same fraction of the visible area. */
-  async scrollToFraction(fraction: number): Promise<void> {
-    if (fraction === 0) {
-      this.list.scrollToTop({ animated: false });
-      return;
-    }
-    const itemIndex = getItemIndexAtFraction(this.layout, fraction);
-    await this.scrollToItem(itemIndex, fraction * (this.getHeight() - this.tilePitch));
+  /** The scroll fraction that puts the header of the item's day at the top. */
+  getFractionOfDay(itemIndex: number): number {
+    const { geometry } = this;
+    const blockIndex = geometry.findBlockIndexAt(geometry.getItemTop(itemIndex));
+    return this.getFractionAtOffset(this.headerHeight + geometry.getBlockTop(blockIndex));
   }
 
-  /** Centres the item, unless its whole tile is visible. */
-  async revealItem(itemIndex: number): Promise<void> {
-    const maxTop = this.getHeight() - this.tilePitch;
-    const top = this.getItemTop(itemIndex);
-    if (top < 0 || top > maxTop) await this.scrollToItem(itemIndex, maxTop / 2);
+  /** The first item that is mostly visible at a scroll fraction. */
+  findItemAtFraction(fraction: number): number {
+    const y = fraction * this.maxOffset - this.headerHeight + this.geometry.metrics.tileSize / 2;
+    return this.geometry.findItemAt(0, y).itemIndex;
+  }
+
+  /** `YYYY-MM`. */
+  findMonthAtFraction(fraction: number): string {
+    return getMonth(findBlock(this.geometry.layout, this.findItemAtFraction(fraction)).day);
+  }
+
+  scrollToFraction(fraction: number): void {
+    this.scrollTo(fraction * this.maxOffset);
   }
 
   scrollBy(distance: number): void {
-    const offset = Math.max(this.list.getAbsoluteLastScrollOffset() + distance, 0);
-    this.list.scrollToOffset({ offset, animated: false });
+    this.scrollTo(this.scroller.getOffset() + distance);
   }
 
-  private getHeightFromRow(blockIndex: number, rowIndex: number): number {
-    return (getBlock(this.layout.blocks, blockIndex).rowCount - rowIndex) * this.tilePitch;
+  /** Centres the item, unless its whole tile is visible. */
+  revealItem(itemIndex: number): void {
+    const maxTop = this.height - this.geometry.metrics.tileSize;
+    const top = this.getItemTop(itemIndex);
+    if (top < 0 || top > maxTop) this.scrollBy(top - maxTop / 2);
   }
 
-  private getRowTop(blockIndex: number, rowIndex: number): number {
-    const { y, height } = this.list.getLayout(blockIndex) ?? { y: 0, height: 0 };
-    const blocksTop = this.list.getFirstItemOffset() - this.list.getAbsoluteLastScrollOffset();
-    return blocksTop + y + height - this.getHeightFromRow(blockIndex, rowIndex);
+  /**
+   * The scroll offset that keeps the item that `previous` shows at `point` at the same height.
+   * While the header is visible, the offset stays, so that new items appear at the top.
+   */
+  getOffsetKeepingItem(previous: GridViewport, point: Point): number {
+    const offset = this.scroller.getOffset();
+    if (offset <= previous.headerHeight) return offset;
+    const previousIndex = previous.findItemAt(point).itemIndex;
+    const position = getItemWindow(previous.geometry.layout, previousIndex, 1);
+    const itemIndex = findItemIndex(this.geometry.layout, position.day, position.offset);
+    const previousTop = previous.getItemTop(previousIndex);
+    // The same share of a partly hidden tile stays hidden when its size changes.
+    const tileScale = this.geometry.metrics.tileSize / previous.geometry.metrics.tileSize;
+    const top = previousTop < 0 ? previousTop * tileScale : previousTop;
+    return this.clampOffset(offset + this.getItemTop(itemIndex) - top);
   }
-}
 
-export function getItemIndexAtFraction(layout: GridLayout, fraction: number): number {
-  return Math.round(fraction * (layout.itemCount - 1));
+  private getItemTop(itemIndex: number): number {
+    return this.headerHeight + this.geometry.getItemTop(itemIndex) - this.scroller.getOffset();
+  }
+
+  private getFractionAtOffset(offset: number): number {
+    return this.maxOffset === 0 ? 0 : this.clampOffset(offset) / this.maxOffset;
+  }
+
+  private scrollTo(offset: number): void {
+    this.scroller.scrollTo(this.clampOffset(offset));
+  }
+
+  private clampOffset(offset: number): number {
+    return Math.min(Math.max(offset, 0), this.maxOffset);
+  }
 }

@@ -54,7 +54,8 @@ export function MediaGrid({
 }: MediaGridProps): ReactElement {
   const today = getToday(useApp().services.clock);
   const insets = useSafeAreaInsets();
-  const { columnCount, tileSize } = useGridMetrics();
+  const metrics = useGridMetrics();
+  const { columnCount } = metrics;
   const refreshControl = useRefreshControl(onRefresh);
   const hasActionBar = useIsSelecting(selection) && selection.mode === 'onDemand';
   const dayCountsQuery = useLiveQuery(useLibrary().browser.queryDayCounts(collection));
@@ -68,7 +69,7 @@ export function MediaGrid({
     () => ({
       collection,
       layout,
-      tileSize,
+      metrics,
       selection,
       shouldShowBackupState,
       lockedAlbumId: lockedAlbumId ?? null,
@@ -78,7 +79,7 @@ export function MediaGrid({
     [
       collection,
       layout,
-      tileSize,
+      metrics,
       selection,
       shouldShowBackupState,
       lockedAlbumId,
@@ -90,11 +91,18 @@ export function MediaGrid({
   if (dayCountsQuery.isLoadingError) {
     return <LoadErrorState title={errorTitle} onRetry={dayCountsQuery.refetch} />;
   }
+  if (!dayCounts)
+    return (
+      <>
+        {header}
+        <GridPlaceholder />
+      </>
+    );
   if (layout.itemCount === 0) {
     return (
       <RefreshableView testID="media-grid" refreshControl={refreshControl}>
         {header}
-        {dayCounts ? emptyState : <GridPlaceholder />}
+        {emptyState}
       </RefreshableView>
     );
   }

@@ -35,7 +35,7 @@ function computeAutoScrollStep(y: number, viewportHeight: number): number {
 }
 
 /** A long press followed by a drag selects every item between its start and the finger. */
-export function useDragSelection(grid: GridContext, viewport: GridViewport | null): PanGesture {
+export function useDragSelection(grid: GridContext, viewport: GridViewport): PanGesture {
   const { browser } = useLibrary();
   const runLatestTask = useLatestTask();
   const dragRef = useRef<Drag | null>(null);
@@ -43,8 +43,8 @@ export function useDragSelection(grid: GridContext, viewport: GridViewport | nul
 
   const selectUpToFinger = (): void => {
     const drag = dragRef.current;
-    if (!drag || !viewport) return;
-    const y = Math.min(Math.max(drag.point.y, 0), viewport.getHeight());
+    if (!drag) return;
+    const y = Math.min(Math.max(drag.point.y, 0), viewport.height);
     const { itemIndex } = viewport.findItemAt({ x: drag.point.x, y });
     if (itemIndex === drag.currentIndex) return;
     drag.currentIndex = itemIndex;
@@ -58,9 +58,8 @@ export function useDragSelection(grid: GridContext, viewport: GridViewport | nul
 
   const scrollNearEdge = useEffectEvent(() => {
     const drag = dragRef.current;
-    if (!drag || !viewport || Math.abs(drag.point.y - drag.startPoint.y) < MIN_DRAG_DISTANCE)
-      return;
-    const step = computeAutoScrollStep(drag.point.y, viewport.getHeight());
+    if (!drag || Math.abs(drag.point.y - drag.startPoint.y) < MIN_DRAG_DISTANCE) return;
+    const step = computeAutoScrollStep(drag.point.y, viewport.height);
     if (step === 0) return;
     viewport.scrollBy(step);
     selectUpToFinger();
@@ -80,8 +79,8 @@ export function useDragSelection(grid: GridContext, viewport: GridViewport | nul
     activateAfterLongPress: LONG_PRESS_DELAY_MS,
     onActivate: ({ x, y }) => {
       const point = { x, y };
-      const target = viewport?.findItemAt(point);
-      if (!target?.isExact) return;
+      const target = viewport.findItemAt(point);
+      if (!target.isExact) return;
       const initialIds = grid.selection.getItemIds();
       dragRef.current = {
         anchorIndex: target.itemIndex,

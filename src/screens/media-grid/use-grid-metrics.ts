@@ -1,10 +1,12 @@
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { spacing } from '../../ui/theme/tokens';
+import { sizes, spacing, typography } from '../../ui/theme/tokens';
 import { useApp } from '../shell/use-app';
 import { getColumnCount } from './grid-columns';
+import type { GridMetrics } from './grid-geometry';
 
 export const TILE_GAP = spacing.xxs;
 
@@ -14,9 +16,24 @@ export function useContentWidth(): number {
   return useWindowDimensions().width - insets.left - insets.right;
 }
 
-export function useGridMetrics(): { gridWidth: number; columnCount: number; tileSize: number } {
+export function useGridMetrics(): GridMetrics {
   const gridWidth = useContentWidth();
+  const { fontScale } = useWindowDimensions();
   const columnOffset = useStore(useApp().settings.state, (settings) => settings.gridColumnOffset);
   const columnCount = getColumnCount(gridWidth, columnOffset);
-  return { gridWidth, columnCount, tileSize: (gridWidth + TILE_GAP) / columnCount - TILE_GAP };
+  return useMemo(() => {
+    const tilePitch = (gridWidth + TILE_GAP) / columnCount;
+    return {
+      columnCount,
+      tileSize: tilePitch - TILE_GAP,
+      tilePitch,
+      dayTitleHeight: Math.max(
+        sizes.touchTarget,
+        Math.ceil(typography.label.lineHeight * fontScale) + 2 * spacing.sm,
+      ),
+      monthTitleHeight: Math.ceil(typography.title.lineHeight * fontScale),
+      monthMargin: spacing.xl,
+      firstMonthMargin: spacing.sm,
+    };
+  }, [gridWidth, columnCount, fontScale]);
 }

@@ -6,7 +6,7 @@ import { useLibrary } from '../shell/use-library';
 import { createLiveQueryOptions } from '../shell/use-live-query';
 
 /**
- * Unlike `useLiveQuery`, has no data while a new window loads, so that a recycled view never shows
+ * Unlike `useLiveQuery`, has no data while a new window loads, so that a view never shows
  * another window's items. An item keeps its identity across reloads until its fields change.
  */
 export function useItemWindow(

@@ -1,35 +1,40 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
-import type { GridViewport, Point } from './grid-viewport';
+import type { GridViewport, Point, Scroller } from './grid-viewport';
 
-interface Anchor {
-  itemIndex: number;
-  top: number;
+const TOP_LEFT: Point = { x: 0, y: 0 };
+
+interface ScrollAnchor {
+  /** Keeps the item at `point` in place through the next change, instead of the first visible one. */
+  setAnchorPoint: (point: Point) => void;
+  /** Call it when the content's size changes: a scroll view clamps an offset to its old size. */
+  repeatCorrection: () => void;
 }
 
-/**
- * Keeps the position when `tileSize` changes, after a pinch or a rotation. Returns a function that
- * records the item at a point as the one to keep in place.
- */
-export function useScrollAnchor(
-  viewport: GridViewport | null,
-  tileSize: number,
-): (point: Point) => void {
-  const anchorRef = useRef<Anchor | null>(null);
+/** Keeps the same items on screen after a pinch, a rotation, or a change to the items above them. */
+export function useScrollAnchor(viewport: GridViewport, scroller: Scroller): ScrollAnchor {
+  const previousViewportRef = useRef(viewport);
+  const anchorPointRef = useRef(TOP_LEFT);
+  const pendingOffsetRef = useRef<number | null>(null);
 
-  const restoreAnchor = useEffectEvent(() => {
-    const anchor = anchorRef.current;
-    if (!anchor || !viewport) return;
-    void viewport.scrollToItem(anchor.itemIndex, Math.max(anchor.top, -tileSize / 2));
-  });
-  useEffect(() => restoreAnchor(), [tileSize]);
+  useLayoutEffect(() => {
+    const previous = previousViewportRef.current;
+    const offset = viewport.getOffsetKeepingItem(previous, anchorPointRef.current);
+    previousViewportRef.current = viewport;
+    anchorPointRef.current = TOP_LEFT;
+    // Scrolling would stop a fling, so an offset that is already right is left alone.
+    if (Math.abs(offset - scroller.getOffset()) < 1) return;
+    pendingOffsetRef.current = offset > previous.maxOffset ? offset : null;
+    scroller.scrollTo(offset);
+  }, [viewport, scroller]);
 
-  return (point) => {
-    if (!viewport || viewport.isAtTop()) {
-      anchorRef.current = null;
-      return;
-    }
-    const { itemIndex } = viewport.findItemAt(point);
-    anchorRef.current = { itemIndex, top: viewport.getItemTop(itemIndex) };
+  return {
+    setAnchorPoint: (point) => {
+      anchorPointRef.current = point;
+    },
+    repeatCorrection: () => {
+      if (pendingOffsetRef.current !== null) scroller.scrollTo(pendingOffsetRef.current);
+      pendingOffsetRef.current = null;
+    },
   };
 }

@@ -30,7 +30,7 @@ export function TrashScreen(): ReactElement {
     useLiveQuery(useLibrary().browser.queryCloudTotals()).data?.trashedItemCount ?? 0;
   const explanation = (
     <AppText variant="bodySmall" color="textSecondary" style={styles.explanation}>
-      {formatCount(itemCount)} · Nothing here is deleted until you choose to delete it.
+      {formatCount(itemCount)} · Trash never empties by itself
     </AppText>
   );
   return (
