@@ -170,6 +170,18 @@ describe('the phone', () => {
     expect(getStatus(app)).toEqual({ kind: 'stopped', failure: { kind: 'storageFull' } });
   });
 
+  test('finishes the restore although the last cleanup fails', async () => {
+    const app = await launchNewPhone();
+    app.restore.state.subscribe(({ restoredItemCount }) => {
+      if (restoredItemCount < FILE_NAMES.length) return;
+      app.services.fileStore.deletePath = () => Promise.reject(new Error('I/O error'));
+    });
+
+    await runRestore(app);
+
+    expect(getStatus(app)).toEqual({ kind: 'finished' });
+  });
+
   test('downloads a purged temporary file again', async () => {
     const app = await launchNewPhone();
     const { clock, codeHost, fileStore } = app.services;

@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import {
@@ -135,6 +136,7 @@ export async function exportLibrary(
   exportArguments: ExportArguments,
 ): Promise<ExportSummary> {
   const { outputDirectory } = exportArguments;
+  await mkdir(outputDirectory, { recursive: true });
   await checkCollectionFiles(outputDirectory);
   const scratchStore = new NodeFileStore(join(outputDirectory, SCRATCH_DIRECTORY_NAME));
   await scratchStore.deletePath('');

@@ -69,7 +69,9 @@ export class RestoreEngine implements Worker {
       shouldRun: () => this.hasQueuedJobs() && !this.isPaused && !this.isChangingQueue,
       isMetered: () => true,
       run: (signal) => this.runQueue(signal),
-      reportInterruption: (status) => this.publishState(status),
+      // A failure after the last job, such as in the cleanup, leaves nothing to continue.
+      reportInterruption: (status) =>
+        this.publishState(this.hasQueuedJobs() ? status : this.getQueueStatus()),
     });
   }
 
@@ -106,6 +108,7 @@ export class RestoreEngine implements Worker {
     await this.completeIndex(scope);
     let addedCount = 0;
     await this.changeQueue(async () => {
+      await this.queue.loadTotals();
       if (!this.hasQueuedJobs()) await this.queue.deleteAllJobs();
       for await (const items of listScopeItems(this.context, scope)) {
         addedCount += await this.queue.addJobs(items.filter((item) => !item.is_on_phone));

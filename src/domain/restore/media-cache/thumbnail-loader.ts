@@ -14,8 +14,8 @@ const PAGE_DELAY_MS = 70;
 interface ThumbnailRequest {
   blobId: string;
   itemHash: string | null;
-  resolve(path: string | null): void;
-  reject(error: unknown): void;
+  resolve: (path: string | null) => void;
+  reject: (error: unknown) => void;
 }
 
 function getCacheName(blobId: string): string {

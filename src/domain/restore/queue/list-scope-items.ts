@@ -33,7 +33,7 @@ const IS_ON_PHONE = `(
 async function* listSelectedHashes(
   database: LocalDatabase,
   itemIds: ItemId[],
-): AsyncGenerator<string[]> {
+): AsyncGenerator<string[], void> {
   for (const chunk of splitIntoChunks(itemIds, PAGE_SIZE)) {
     const { assetIds, hashes } = splitItemIds(chunk);
     const rows = await database.selectRows<{ hash: string }>(
@@ -47,7 +47,7 @@ async function* listSelectedHashes(
 async function* listScopeHashes(
   database: LocalDatabase,
   scope: RestoreScope,
-): AsyncGenerator<string[]> {
+): AsyncGenerator<string[], void> {
   if (scope.type === 'items') return yield* listSelectedHashes(database, scope.itemIds);
   const [source, parameter] =
     scope.type === 'album'

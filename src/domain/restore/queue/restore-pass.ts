@@ -91,14 +91,13 @@ export class RestorePass {
       await this.queue.removeQueuedJob(job);
       return null;
     }
-    try {
-      const files = await this.finder.findMissingFiles(entry);
-      if (files.length > 0) return (await this.canFit(files)) ? { job, entry, files } : null;
+    const files = await this.runForJob(job, () => this.finder.findMissingFiles(entry));
+    if (files === null) return null;
+    if (files.length === 0) {
       await this.finishJob(job, { status: 'skipped' });
-    } catch (error) {
-      await this.failJob(job, error);
+      return null;
     }
-    return null;
+    return (await this.canFit(files)) ? { job, entry, files } : null;
   }
 
   private async isTrashedOrDeleted(job: QueuedJob): Promise<boolean> {
@@ -119,13 +118,12 @@ export class RestorePass {
   private async saveBatch(items: RestoreItem[], downloadedFiles: DownloadedFiles): Promise<void> {
     const suspects: DamagedPart[] = [];
     for (const item of items) {
-      try {
-        const damagedParts = await this.saveItem(item, downloadedFiles);
-        suspects.push(...damagedParts);
-        if (damagedParts.length === 0) await this.finishJob(item.job, { status: 'restored' });
-      } catch (error) {
-        await this.failJob(item.job, error);
-      }
+      const damagedParts = await this.runForJob(item.job, () =>
+        this.saveItem(item, downloadedFiles),
+      );
+      if (damagedParts === null) continue;
+      suspects.push(...damagedParts);
+      if (damagedParts.length === 0) await this.finishJob(item.job, { status: 'restored' });
     }
     // A job whose record has changed is not confirmed, and stays queued for the next pass.
     const confirmed = await recordDamage(this.context, suspects, this.options.signal);
@@ -157,6 +155,19 @@ export class RestorePass {
       }
     }
     return damagedParts;
+  }
+
+  /** Returns null when `step` failed the job. */
+  private async runForJob<Result>(
+    job: QueuedJob,
+    step: () => Promise<Result>,
+  ): Promise<Result | null> {
+    try {
+      return await step();
+    } catch (error) {
+      await this.failJob(job, error);
+      return null;
+    }
   }
 
   /** Rethrows an error that is not this item's own, which ends the pass with the job queued. */
