@@ -49,5 +49,6 @@ export const cloudItemsTable = defineTable<CloudItemRow>(
   {
     by_day: '(visibility, day, taken_at_ms, id, byte_count)',
     favourites: '(visibility, is_favourite, day, taken_at_ms, id) where is_favourite = 1',
+    reduced: `(quality, id, visibility) where quality != 'original'`,
   },
 );
