@@ -33,7 +33,7 @@ export class NodeSqlConnection implements SqlConnection {
     return this.database;
   }
 
-  private prepareStatement(sql: string): StatementSync {
+  protected prepareStatement(sql: string): StatementSync {
     return this.getDatabase().prepare(sql);
   }
 }

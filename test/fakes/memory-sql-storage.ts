@@ -1,4 +1,4 @@
-import { DatabaseSync } from 'node:sqlite';
+import { DatabaseSync, type StatementSync } from 'node:sqlite';
 
 import { NodeSqlConnection } from '../../dev/stand-ins/node-sql-connection';
 import type { SqlConnection } from '../../src/database/sql-connection';
@@ -6,6 +6,7 @@ import type { SqlConnection } from '../../src/database/sql-connection';
 /** Closing it ends its transaction and its access, and keeps the shared database's contents. */
 class SharedSqlConnection extends NodeSqlConnection {
   private isClosed = false;
+  private readonly statements = new Map<string, StatementSync>();
 
   override async close(): Promise<void> {
     if (!this.isClosed && this.database.isTransaction) this.database.exec('ROLLBACK');
@@ -15,6 +16,14 @@ class SharedSqlConnection extends NodeSqlConnection {
   protected override getDatabase(): DatabaseSync {
     if (this.isClosed) throw new Error('The SQL connection is closed');
     return this.database;
+  }
+
+  /** On a small database, compiling a statement takes longer than running it. */
+  protected override prepareStatement(sql: string): StatementSync {
+    const database = this.getDatabase();
+    const statement = this.statements.get(sql) ?? database.prepare(sql);
+    this.statements.set(sql, statement);
+    return statement;
   }
 }
 
