@@ -68,7 +68,7 @@ describe('device flow', () => {
   test('a code expires after 15 minutes', async () => {
     const code = await requestCode();
 
-    await fixture.clock.advanceTime(15 * MINUTE_MS);
+    fixture.clock.advanceTime(15 * MINUTE_MS);
 
     expect(await pollCode(code)).toMatchObject({ error: 'expired_token' });
   });
@@ -89,7 +89,7 @@ describe('device flow', () => {
 
 describe('tokens', () => {
   test('an access token expires after 8 hours', async () => {
-    await fixture.clock.advanceTime(8 * HOUR_MS);
+    fixture.clock.advanceTime(8 * HOUR_MS);
 
     expect(await getUserStatus(fixture.accessToken)).toBe(401);
   });

@@ -95,7 +95,7 @@ test.each([
 test('a signed URL expires after 5 minutes', async () => {
   const url = await getSignedUrl(await uploadAsset());
 
-  await fixture.clock.advanceTime(5 * MINUTE_MS);
+  fixture.clock.advanceTime(5 * MINUTE_MS);
 
   expect((await fetch(url)).status).toBe(618);
 });

@@ -123,7 +123,7 @@ describe('with a repository', () => {
     fixture.server.limits.restWritesPerMinute = 1;
     await putFile('a.txt');
 
-    await fixture.clock.advanceTime(MINUTE_MS);
+    fixture.clock.advanceTime(MINUTE_MS);
 
     expect((await putFile('b.txt')).status).toBe(201);
   });
