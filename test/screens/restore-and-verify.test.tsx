@@ -1,0 +1,245 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { CodeHostError } from '../../src/domain/ports/code-host-error';
+import { createFakeJpeg } from '../fakes/create-fake-jpeg';
+import { createTestServices } from '../fakes/create-test-services';
+import {
+  createSecondDeviceServices,
+  createSignedInApp,
+  launchSignedInApp,
+  type TestApp,
+} from '../support/launch-app';
+import { readEntries } from '../support/read-library';
+import { pressControl, renderWithServices, waitUntilSettled } from './render-with-services';
+
+let oldPhone: TestApp;
+let newPhone: TestApp;
+
+beforeEach(async () => {
+  const services = createTestServices();
+  services.mediaLibrary.addAssets(3, (index) => ({
+    bytes: createFakeJpeg({ seed: `${index}`, byteCount: 1_000 }),
+  }));
+  oldPhone = await launchSignedInApp({ services });
+  newPhone = await createSignedInApp({ services: createSecondDeviceServices(oldPhone) });
+});
+
+async function renderScreen(app: TestApp, url: string): Promise<void> {
+  await renderWithServices(app, url);
+  await waitUntilSettled(app);
+}
+
+async function pressAndSettle(app: TestApp, name: string | RegExp): Promise<void> {
+  await pressControl(name);
+  await waitUntilSettled(app);
+}
+
+function getFirstStoredPath(): string {
+  return (
+    readEntries(oldPhone.services.codeHostServer).find(
+      ({ fileName }) => fileName === 'IMG_0001.JPG',
+    )?.path ?? ''
+  );
+}
+
+describe('Restore', () => {
+  test('shows the size and the free space before it starts', async () => {
+    newPhone.services.fileStore.capacityByteCount = 5e9;
+
+    await renderScreen(newPhone, '/restore');
+
+    expect(await screen.findByText('3 KB')).toBeOnTheScreen();
+    expect(screen.getByText('5 GB')).toBeOnTheScreen();
+  });
+
+  test('warns when the items exceed the free space', async () => {
+    newPhone.services.fileStore.capacityByteCount = 2_000;
+
+    await renderScreen(newPhone, '/restore');
+
+    expect(await screen.findByText(/^Not everything will fit/)).toBeOnTheScreen();
+  });
+
+  test('saves every item to the phone', async () => {
+    await renderScreen(newPhone, '/restore');
+
+    await pressAndSettle(newPhone, 'Restore 3 items');
+
+    expect(await screen.findByText('Restore complete')).toBeOnTheScreen();
+    expect(await newPhone.services.mediaLibrary.listAssets()).toHaveLength(3);
+  });
+
+  test('plans only the items of the album in the route', async () => {
+    const albumId = await oldPhone.editor.createAlbum('Zürich');
+    await oldPhone.editor.addToAlbum(albumId, ['phone:asset-1']);
+    await oldPhone.waitUntilIdle();
+
+    await renderScreen(newPhone, `/restore?albumId=${albumId}`);
+
+    expect(await screen.findByRole('button', { name: 'Restore 1 item' })).toBeOnTheScreen();
+  });
+
+  test('has nothing to restore on the phone that made the backup', async () => {
+    await renderScreen(oldPhone, '/restore');
+
+    expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
+  });
+
+  test('explains an empty library', async () => {
+    await renderScreen(await createSignedInApp(), '/restore');
+
+    expect(await screen.findByText('Nothing backed up yet')).toBeOnTheScreen();
+  });
+
+  test('reports an index that cannot be loaded', async () => {
+    await renderScreen(newPhone, '/restore');
+
+    await act(() =>
+      newPhone.cloudLibrary.state.setState({ hasIndex: false, failure: { kind: 'unreachable' } }),
+    );
+
+    expect(await screen.findByText("Couldn't load your library")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['offline', "You're offline"],
+    ['cellular', 'Waiting for Wi-Fi'],
+  ] as const)('waits while the connection is %s', async (connectionType, expectedTitle) => {
+    await renderScreen(newPhone, '/restore');
+    await waitUntilSettled(newPhone, () =>
+      newPhone.services.networkMonitor.setConnectionType(connectionType),
+    );
+
+    await pressAndSettle(newPhone, 'Restore 3 items');
+
+    expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
+  test('asks for photo access when it is denied', async () => {
+    newPhone.services.mediaLibrary.setPermission('denied');
+    await renderScreen(newPhone, '/restore');
+
+    await pressAndSettle(newPhone, 'Restore 3 items');
+
+    expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
+
+  test('names a file that is missing from the backup', async () => {
+    const repository = oldPhone.services.codeHostServer.getRepository();
+    const [entry] = readEntries(oldPhone.services.codeHostServer);
+    await renderScreen(newPhone, '/restore');
+    repository.blobs.delete(entry.blobId ?? '');
+
+    await pressAndSettle(newPhone, 'Restore 3 items');
+
+    expect(
+      await screen.findByText(`${entry.fileName} is missing from your backup.`),
+    ).toBeOnTheScreen();
+  });
+
+  describe('in progress', () => {
+    beforeEach(async () => {
+      await renderScreen(newPhone, '/restore');
+      await waitUntilSettled(newPhone, () =>
+        newPhone.services.networkMonitor.setConnectionType('cellular'),
+      );
+      await pressAndSettle(newPhone, 'Restore 3 items');
+    });
+
+    test('pauses', async () => {
+      await pressAndSettle(newPhone, 'Pause');
+
+      expect(screen.getByText('Restore paused')).toBeOnTheScreen();
+    });
+
+    test('finishes once cellular is allowed', async () => {
+      await pressAndSettle(newPhone, 'Use cellular');
+
+      expect(await screen.findByLabelText('Restored: 3')).toBeOnTheScreen();
+    });
+
+    test('returns to the plan after it is stopped', async () => {
+      await pressControl('Stop restoring');
+      await pressAndSettle(newPhone, 'Stop');
+
+      expect(await screen.findByRole('button', { name: 'Restore 3 items' })).toBeOnTheScreen();
+    });
+  });
+});
+
+describe('Verify', () => {
+  test('says that no check has run', async () => {
+    await renderScreen(oldPhone, '/verify');
+
+    expect(await screen.findByText('Not checked yet')).toBeOnTheScreen();
+  });
+
+  test('explains an empty library', async () => {
+    await renderScreen(await createSignedInApp(), '/verify');
+
+    expect(await screen.findByText('Nothing to check yet')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [/^Quick check/, '3 items checked. Every file is on GitHub.'],
+    [/^Full check/, '3 items downloaded and compared, byte for byte.'],
+  ])('reports an intact backup after %s', async (name, expectedMessage) => {
+    await renderScreen(oldPhone, '/verify');
+
+    await pressAndSettle(oldPhone, name);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('reports a repair from the phone that has the file', async () => {
+    oldPhone.services.codeHostServer.getRepository().deleteFile(getFirstStoredPath());
+    await renderScreen(oldPhone, '/verify');
+
+    await pressAndSettle(oldPhone, /^Quick check/);
+
+    expect(await screen.findByText('Your backup is repaired')).toBeOnTheScreen();
+  });
+
+  test('names a missing file that the phone cannot replace', async () => {
+    oldPhone.services.codeHostServer.getRepository().deleteFile(getFirstStoredPath());
+    await renderScreen(newPhone, '/verify');
+
+    await pressAndSettle(newPhone, /^Quick check/);
+
+    expect(await screen.findByText('IMG_0001.JPG')).toBeOnTheScreen();
+    expect(screen.getByText('Some files need repair')).toBeOnTheScreen();
+  });
+
+  test('reports a recovered index', async () => {
+    oldPhone.services.codeHostServer.getRepository().deleteFile('manifest.json');
+    await renderScreen(oldPhone, '/verify');
+
+    await pressAndSettle(oldPhone, /^Quick check/);
+
+    expect(await screen.findByText(/recovered from its history/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['offline', "You're offline"],
+    ['cellular', 'Waiting for Wi-Fi'],
+  ] as const)(
+    'holds a full check while the connection is %s',
+    async (connectionType, expectedTitle) => {
+      newPhone.services.networkMonitor.setConnectionType(connectionType);
+      await renderScreen(newPhone, '/verify');
+
+      await pressAndSettle(newPhone, /^Full check/);
+
+      expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+    },
+  );
+
+  test('offers "Try again" after a server failure', async () => {
+    await renderScreen(oldPhone, '/verify');
+    oldPhone.services.codeHost.failOperations('*', new CodeHostError('server', 'Status 500'));
+
+    await pressAndSettle(oldPhone, /^Quick check/);
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+});
