@@ -1,5 +1,6 @@
 import type { StorageLimits } from '../../src/domain/storage-limits';
 import { createFakeJpeg } from '../fakes/create-fake-jpeg';
+import { createBox, createFakeVideo } from '../fakes/create-fake-video';
 import type { FakeAssetInput } from '../fakes/fake-media-library';
 
 /** With these, the catalog reaches segments, overflow directories, archives, assets and parts. */
@@ -17,6 +18,7 @@ export const SMALL_LIMITS: StorageLimits = {
 
 export const CATALOG_SIZE = 16;
 
+const BOX_HEADER_BYTE_COUNT = 8;
 const PHOTO_BYTE_COUNT = 2000;
 /** By catalog index: one for an archive, one for the tree or an asset, an asset, and a split file. */
 const VIDEO_BYTE_COUNTS = new Map([
@@ -27,7 +29,12 @@ const VIDEO_BYTE_COUNTS = new Map([
 ]);
 
 function createVideoBytes(text: string, byteCount: number): Uint8Array {
-  return new Uint8Array(Buffer.alloc(byteCount, text));
+  const video = createFakeVideo();
+  const padding = createBox(
+    'free',
+    Buffer.alloc(byteCount - video.length - BOX_HEADER_BYTE_COUNT, text),
+  );
+  return new Uint8Array(Buffer.concat([video, padding]));
 }
 
 export function isCatalogVideo(catalogIndex: number): boolean {

@@ -29,7 +29,6 @@ export class SimulatedDevice {
   readonly services: TestServices;
   readonly faults: FaultInjector;
   readonly phoneLibrary: PhoneLibrary;
-  killCount = 0;
   private launch: { process: KillableProcess; app: App | null } | null = null;
   /** A second connection, which shows what the screens would, whether or not the app runs. */
   private readonly database: Promise<LocalDatabase>;
@@ -82,10 +81,9 @@ export class SimulatedDevice {
     return (await (await this.database).selectNumber(sql)) === 1;
   }
 
-  private killProcess(): void {
+  killProcess(): void {
     this.launch?.process.kill();
     this.launch = null;
-    this.killCount += 1;
     // A new connection rolls back the transaction that the process left open.
     void this.services.openSqlConnection('persistent');
   }

@@ -28,7 +28,7 @@ const UNLIMITED_BYTE_COUNT = 1e12;
 
 /** One run of a scenario: real apps and databases on simulated devices, in virtual time. */
 export class Simulation {
-  readonly environment: Environment;
+  private readonly environment: Environment;
   private readonly loop = new EventLoop();
   private readonly editLog = new EditLog();
   private readonly devices: SimulatedDevice[];
@@ -61,6 +61,11 @@ export class Simulation {
       const invariants = await this.setUpDevices();
       await this.runSteps(invariants);
       await this.recoverDevices();
+      await this.checkFinalState(invariants);
+
+      // What a process holds only in memory must not differ from what it saved.
+      for (const device of this.devices) device.killProcess();
+      await this.runRecoveryRound();
       await this.checkFinalState(invariants);
     } finally {
       Object.assign(globalThis, { setTimeout });
