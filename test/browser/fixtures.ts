@@ -20,7 +20,7 @@ export const test = baseTest.extend<Fixtures>({
     await page.context().close();
   },
 
-  // Playwright reads a fixture's dependencies from this pattern, so it must be present.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   temporaryDirectory: async ({}, provide) => {
     const directory = await mkdtemp(path.join(tmpdir(), 'browser-test-'));
     await provide(directory);
