@@ -1,5 +1,5 @@
 import type { LocalDatabase } from '../../database/local-database';
-import type { DayCount, ItemWindow } from './collection';
+import type { DayCount, ItemWindow, Neighbourhood, SortKey } from './collection';
 import { createUnionSelect, type ItemSource } from './item-sources';
 import type { ItemId, LibraryItem } from './library-item';
 import { loadItems } from './load-items';
@@ -12,6 +12,10 @@ const LAST_DAY = '9999-99-99';
 
 export const FIRST_ITEM_WINDOW: ItemWindow = { day: LAST_DAY, offset: 0, limit: 1 };
 const WHOLE_WINDOW: ItemWindow = { day: LAST_DAY, offset: 0, limit: NO_LIMIT };
+
+function getRowId(itemId: ItemId): string {
+  return itemId.slice(itemId.indexOf(':') + 1);
+}
 
 /** Reads the items of `sources`, newest first. Large results cross as one JSON string. */
 export class CollectionReader {
@@ -48,8 +52,35 @@ export class CollectionReader {
     return loadItems(this.database, await this.listItemIds(window));
   }
 
+  /** Seeks to `anchor` in the sort order, so the cost does not depend on its index. */
+  async loadNeighbourhood(anchor: SortKey, neighbourCount: number): Promise<Neighbourhood> {
+    const listAdjacentIds = async (
+      operator: '>' | '<=',
+      order: 'asc' | 'desc',
+      limit: number,
+    ): Promise<ItemId[]> => {
+      const { sql, parameters } = createUnionSelect(this.sources, ORDER_COLUMNS, {
+        condition: createFragment(
+          `(${ORDER_COLUMNS}) ${operator} (?, ?, ?)`,
+          anchor.day,
+          anchor.takenAtMs,
+          getRowId(anchor.id),
+        ),
+      });
+      const rows = await this.database.selectRows<{ id_prefix: string; id: string }>(
+        `${sql} order by 1 ${order}, 2 ${order}, 3 ${order} limit ?`,
+        [...parameters, limit],
+      );
+      return rows.map((row) => row.id_prefix + row.id);
+    };
+    const newerIds = (await listAdjacentIds('>', 'asc', neighbourCount)).reverse();
+    const remainingIds = await listAdjacentIds('<=', 'desc', neighbourCount + 1);
+    const items = await loadItems(this.database, [...newerIds, ...remainingIds]);
+    return { items, anchorIndex: items.filter(({ id }) => newerIds.includes(id)).length };
+  }
+
   async findItemIndex(itemId: ItemId): Promise<number | null> {
-    const rowId = itemId.slice(itemId.indexOf(':') + 1);
+    const rowId = getRowId(itemId);
     const match = createUnionSelect(this.sources, ORDER_COLUMNS, {
       condition: createFragment('item.id = ?', rowId),
     });

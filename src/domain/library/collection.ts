@@ -1,3 +1,5 @@
+import type { LibraryItem } from './library-item';
+
 export type SearchFilter = 'videos' | 'favourites' | 'livePhotos' | 'notBackedUp';
 
 /** A list of items, newest first. It is plain JSON, so it can be a route parameter. */
@@ -20,4 +22,14 @@ export interface ItemWindow {
   day: string;
   offset: number;
   limit: number;
+}
+
+/** The fields that order an item within a collection. */
+export type SortKey = Pick<LibraryItem, 'id' | 'day' | 'takenAtMs'>;
+
+/** Consecutive items on both sides of an anchor, newest first. */
+export interface Neighbourhood {
+  items: LibraryItem[];
+  /** The anchor's index in `items`, or the index that it would have if it is absent. */
+  anchorIndex: number;
 }

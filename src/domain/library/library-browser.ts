@@ -1,7 +1,7 @@
 import type { LocalDatabase } from '../../database/local-database';
 import type { TableName } from '../../database/schema';
 import { JSON_LIST } from '../../database/sql-statement';
-import type { Collection, DayCount, ItemWindow } from './collection';
+import type { Collection, DayCount, ItemWindow, Neighbourhood, SortKey } from './collection';
 import { CollectionReader, FIRST_ITEM_WINDOW } from './collection-reader';
 import { IS_PHONE_ITEM_FAVOURITE } from './create-search-condition';
 import { COLLECTION_TABLES, createMergedSources, listItemSources } from './item-sources';
@@ -63,6 +63,26 @@ export class LibraryBrowser {
       key: ['items', collection, window],
       tables: [...COLLECTION_TABLES[collection.type], ...ITEM_TABLES],
       load: async () => (await this.openReader(collection)).listItems(window),
+    };
+  }
+
+  /**
+   * Up to `neighbourCount` items on each side of `anchorId`, which need not be in the collection.
+   * If that item no longer exists, `lastSortKey` locates it, and without one the result is empty.
+   */
+  queryNeighbourhood(
+    collection: Collection,
+    anchorId: ItemId,
+    { neighbourCount, lastSortKey }: { neighbourCount: number; lastSortKey?: SortKey },
+  ): LiveQuery<Neighbourhood> {
+    return {
+      key: ['neighbourhood', collection, anchorId, neighbourCount],
+      tables: [...COLLECTION_TABLES[collection.type], ...ITEM_TABLES],
+      load: async () => {
+        const [anchor = lastSortKey] = await this.listItems([anchorId]);
+        if (!anchor) return { items: [], anchorIndex: 0 };
+        return (await this.openReader(collection)).loadNeighbourhood(anchor, neighbourCount);
+      },
     };
   }
 

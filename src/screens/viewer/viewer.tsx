@@ -138,8 +138,8 @@ export function Viewer({ collection, cursor, onMove }: ViewerProps): ReactElemen
                   <Filmstrip
                     cursor={cursor}
                     width={Math.min(size.width, sizes.maxFormWidth)}
-                    isScrubbing={isSkimming}
-                    onScrubbingChange={setIsSkimming}
+                    isSkimming={isSkimming}
+                    onSkimmingChange={setIsSkimming}
                     onMove={onMove}
                   />
                 )}

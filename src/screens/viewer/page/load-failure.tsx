@@ -61,4 +61,7 @@ export function LoadFailure({ title, failure, onRetry }: LoadFailureProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ notice: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  // Between the top bar and the subject of the picture.
+  notice: { position: 'absolute', top: '22%', pointerEvents: 'none' },
+});

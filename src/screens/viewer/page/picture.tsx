@@ -1,5 +1,5 @@
 import { Image, type ImageLoadEventData } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, type ImageStyle } from 'react-native';
 
 import type { LibraryItem } from '../../../domain/library/library-item';
@@ -10,6 +10,7 @@ import type { FullImage } from './use-full-image';
 /** Bounds the decoded bitmap at 64 MB, and its sides at a texture size that phones support. */
 const MAX_DETAIL_PIXEL_COUNT = 16_000_000;
 const MAX_DETAIL_SIDE_PIXELS = 8_192;
+const PREVIEW_RESOLUTION = 1 / 3;
 
 const IMAGE_PROPS = {
   contentFit: 'contain',
@@ -34,14 +35,17 @@ export function Picture({
   onSizeKnown,
 }: PictureProps): ReactElement {
   const thumbnail = useThumbnail(item);
-  const [displayedSource, setDisplayedSource] = useState<FullImage['source']>(null);
-  const { source } = fullImage;
-  const isFullImageDisplayed = source !== null && source === displayedSource;
+  const { source, isDisplayed } = fullImage;
+  // A phone photo's thumbnail and image share a URI, so only a smaller layout makes it load sooner.
+  const thumbnailStyle =
+    item.kind === 'photo' && item.assetId !== null
+      ? createResolutionStyle(size, PREVIEW_RESOLUTION)
+      : StyleSheet.absoluteFill;
   const reportSize = (event: ImageLoadEventData): void => onSizeKnown(event.source);
   return (
     <>
       {/* Removed afterwards, because it would show through a transparent image. */}
-      {!isFullImageDisplayed && (
+      {!isDisplayed && (
         <Image
           {...IMAGE_PROPS}
           testID="viewer-thumbnail"
@@ -51,7 +55,7 @@ export function Picture({
           autoplay={false}
           priority="high"
           onLoad={reportSize}
-          style={StyleSheet.absoluteFill}
+          style={thumbnailStyle}
         />
       )}
       {source !== null && (
@@ -62,37 +66,43 @@ export function Picture({
           source={source}
           cachePolicy="memory"
           onLoad={reportSize}
-          onDisplay={() => setDisplayedSource(source)}
+          onDisplay={fullImage.reportDisplay}
           onError={fullImage.reportDecodeError}
           style={StyleSheet.absoluteFill}
         />
       )}
-      {isFullImageDisplayed && isZoomed && (
+      {isDisplayed && isZoomed && (
         <Image
           {...IMAGE_PROPS}
           source={source}
           cachePolicy="none"
-          style={createDetailStyle(size)}
+          style={createResolutionStyle(size, getDetailResolution(size))}
         />
       )}
     </>
   );
 }
 
-/** An image is decoded at its layout size, so the sharper copy is laid out larger and scaled down. */
-function createDetailStyle({ width, height }: Size): ImageStyle {
-  const scale =
-    Math.min(
-      Math.sqrt(MAX_DETAIL_PIXEL_COUNT / (width * height)),
-      MAX_DETAIL_SIDE_PIXELS / Math.max(width, height),
-    ) / PixelRatio.get();
+function getDetailResolution({ width, height }: Size): number {
+  const pixelsPerPoint = Math.min(
+    Math.sqrt(MAX_DETAIL_PIXEL_COUNT / (width * height)),
+    MAX_DETAIL_SIDE_PIXELS / Math.max(width, height),
+  );
+  return pixelsPerPoint / PixelRatio.get();
+}
+
+/**
+ * An image is decoded at its layout size. This lays it out at `resolution` times the screen's
+ * resolution, and scales it back to `width` and `height`.
+ */
+function createResolutionStyle({ width, height }: Size, resolution: number): ImageStyle {
   return {
     position: 'absolute',
     top: 0,
     left: 0,
-    width: width * scale,
-    height: height * scale,
+    width: width * resolution,
+    height: height * resolution,
     transformOrigin: 'top left',
-    transform: [{ scale: 1 / scale }],
+    transform: [{ scale: 1 / resolution }],
   };
 }

@@ -10,8 +10,9 @@ import { useLibrary } from '../../shell/use-library';
 
 export interface FullImage {
   source: MediaSource | null;
-  isLoading: boolean;
+  isDisplayed: boolean;
   failure: Failure | null;
+  reportDisplay: () => void;
   reportDecodeError: () => void;
   retry: () => void;
 }
@@ -28,6 +29,7 @@ export function useFullImage(
   const { isDemo, mediaSources } = useLibrary();
   const isOnWifi = useStore(connection, ({ connectionType }) => connectionType === 'wifi');
   const [isUndecodable, setIsUndecodable] = useState(false);
+  const [displayedSource, setDisplayedSource] = useState<MediaSource | null>(null);
   const isDownloadAllowed = !isSkimming && (isCurrent || isOnWifi);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['fullImage', isDemo, item.id, item.assetId, item.modifiedAtMs, item.thumbBlobId],
@@ -42,10 +44,12 @@ export function useFullImage(
     return error && data === undefined && !isFetching ? classifyFailure(error) : null;
   }
 
+  const source = isUndecodable ? null : (data ?? null);
   return {
-    source: isUndecodable ? null : (data ?? null),
-    isLoading: isFetching && data === undefined,
+    source,
+    isDisplayed: source !== null && source === displayedSource,
     failure: getFailure(),
+    reportDisplay: () => setDisplayedSource(source),
     reportDecodeError: () => setIsUndecodable(true),
     retry: () => {
       setIsUndecodable(false);

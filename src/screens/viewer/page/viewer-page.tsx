@@ -77,7 +77,11 @@ export function ViewerPage({
           {item.kind === 'video' ? (
             <VideoOverlay playback={playback} areControlsVisible={areControlsVisible} />
           ) : (
-            <PhotoOverlay fullImage={fullImage} playback={playback} />
+            <PhotoOverlay
+              areControlsVisible={areControlsVisible}
+              fullImage={fullImage}
+              playback={playback}
+            />
           )}
         </View>
       )}
@@ -85,17 +89,23 @@ export function ViewerPage({
   );
 }
 
+interface PhotoOverlayProps {
+  fullImage: FullImage;
+  playback: Playback;
+  areControlsVisible: boolean;
+}
+
 function PhotoOverlay({
   fullImage,
   playback,
-}: {
-  fullImage: FullImage;
-  playback: Playback;
-}): ReactElement | null {
+  areControlsVisible,
+}: PhotoOverlayProps): ReactElement | null {
   const isMotionLoading = useStore(
     playback.state,
     ({ shouldPlay, phase }) => shouldPlay && phase !== 'ready',
   );
+  // Hiding the controls uncovers the preview.
+  if (fullImage.failure && !areControlsVisible) return null;
   if (fullImage.failure)
     return (
       <LoadFailure
@@ -104,7 +114,7 @@ function PhotoOverlay({
         onRetry={fullImage.retry}
       />
     );
-  return fullImage.isLoading || isMotionLoading ? <MediaSpinner /> : null;
+  return !fullImage.isDisplayed || isMotionLoading ? <MediaSpinner /> : null;
 }
 
 const styles = StyleSheet.create({

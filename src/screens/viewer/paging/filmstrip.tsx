@@ -37,8 +37,8 @@ const DECELERATION = 0.995;
 interface FilmstripProps {
   cursor: Cursor;
   width: number;
-  isScrubbing: boolean;
-  onScrubbingChange: (isScrubbing: boolean) => void;
+  isSkimming: boolean;
+  onSkimmingChange: (isSkimming: boolean) => void;
   onMove: (stepCount: number) => void;
 }
 
@@ -46,8 +46,8 @@ interface FilmstripProps {
 export function Filmstrip({
   cursor,
   width,
-  isScrubbing,
-  onScrubbingChange,
+  isSkimming,
+  onSkimmingChange,
   onMove,
 }: FilmstripProps): ReactElement {
   const { systemUi } = useApp().services;
@@ -56,14 +56,14 @@ export function Filmstrip({
   /** The displacement at the centre of the strip, fractional while it moves. */
   const position = useSharedValue(displacement);
   /** The displacement last reported by a drag, or null when no drag or momentum is in progress. */
-  const scrubbedDisplacement = useSharedValue<number | null>(null);
+  const skimmedDisplacement = useSharedValue<number | null>(null);
   const minPosition = displacement - index;
   const maxPosition = minPosition + items.length - 1;
 
   useEffect(() => {
-    if (!isScrubbing) position.set(withTiming(displacement, SETTLE_TIMING));
-  }, [position, displacement, isScrubbing]);
-  useEffect(() => () => onScrubbingChange(false), [onScrubbingChange]);
+    if (!isSkimming) position.set(withTiming(displacement, SETTLE_TIMING));
+  }, [position, displacement, isSkimming]);
+  useEffect(() => () => onSkimmingChange(false), [onSkimmingChange]);
 
   function selectCell(stepCount: number): void {
     systemUi.playHaptic('selection');
@@ -73,9 +73,9 @@ export function Filmstrip({
   useAnimatedReaction(
     () => Math.round(position.get()),
     (centreDisplacement) => {
-      const previousDisplacement = scrubbedDisplacement.get();
+      const previousDisplacement = skimmedDisplacement.get();
       if (previousDisplacement === null || previousDisplacement === centreDisplacement) return;
-      scrubbedDisplacement.set(centreDisplacement);
+      skimmedDisplacement.set(centreDisplacement);
       scheduleOnRN(selectCell, centreDisplacement - previousDisplacement);
     },
   );
@@ -83,9 +83,11 @@ export function Filmstrip({
   const pan = usePanGesture({
     testID: 'filmstrip-pan',
     onActivate: () => {
+      // Read first, because cancelling the momentum clears it.
+      const startDisplacement = skimmedDisplacement.get() ?? displacement;
       cancelAnimation(position);
-      scrubbedDisplacement.set(scrubbedDisplacement.get() ?? displacement);
-      scheduleOnRN(onScrubbingChange, true);
+      skimmedDisplacement.set(startDisplacement);
+      scheduleOnRN(onSkimmingChange, true);
     },
     onUpdate: ({ changeX }) =>
       position.set(clamp(position.get() - changeX / CELL_PITCH, minPosition, maxPosition)),
@@ -95,8 +97,8 @@ export function Filmstrip({
         withDecay(
           { velocity, deceleration: DECELERATION, clamp: [minPosition, maxPosition] },
           () => {
-            scrubbedDisplacement.set(null);
-            scheduleOnRN(onScrubbingChange, false);
+            skimmedDisplacement.set(null);
+            scheduleOnRN(onSkimmingChange, false);
           },
         ),
       );
@@ -106,7 +108,7 @@ export function Filmstrip({
     testID: 'filmstrip-tap',
     onActivate: ({ x }) => {
       // Stops the momentum, if there is any.
-      if (scrubbedDisplacement.get() !== null) return cancelAnimation(position);
+      if (skimmedDisplacement.get() !== null) return cancelAnimation(position);
       const distance = x - width / 2;
       const stepCount = Math.round(
         (distance - clamp(distance, -CENTRE_MARGIN, CENTRE_MARGIN)) / CELL_PITCH,

@@ -5,8 +5,7 @@ import type { Collection } from '../../../domain/library/collection';
 import type { ItemId } from '../../../domain/library/library-item';
 import { useLibrary } from '../../shell/use-library';
 import { createLiveQueryOptions } from '../../shell/use-live-query';
-import { createCursor, getAnchor, moveCursor, updateCursor, type Cursor } from './cursor';
-import { queryNeighbourhood } from './query-neighbourhood';
+import { createCursor, moveCursor, NEIGHBOUR_COUNT, updateCursor, type Cursor } from './cursor';
 
 interface CursorResult {
   cursor: Cursor | null;
@@ -20,13 +19,16 @@ export function useCursor(collection: Collection, initialItemId: ItemId): Cursor
   const library = useLibrary();
   const [cursor, setCursor] = useState<Cursor | null>(null);
   const [isEmptied, setIsEmptied] = useState(false);
-  const anchor = cursor ? getAnchor(cursor) : { itemId: initialItemId, fallbackIndex: 0 };
+  const query = library.browser.queryNeighbourhood(collection, cursor?.anchor.id ?? initialItemId, {
+    neighbourCount: NEIGHBOUR_COUNT,
+    lastSortKey: cursor?.anchor,
+  });
   const {
     data: neighbourhood,
     isError,
     refetch,
   } = useQuery({
-    ...createLiveQueryOptions(library, queryNeighbourhood(library.browser, collection, anchor)),
+    ...createLiveQueryOptions(library, query),
     enabled: !isEmptied,
     // A cached neighbourhood could bring back items that have since left the collection.
     gcTime: 0,

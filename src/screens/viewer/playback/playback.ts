@@ -1,28 +1,24 @@
 import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
-import { classifyFailure, type Failure } from '../../../domain/failure';
+import { classifyFailure } from '../../../domain/failure';
 import type { LibraryItem } from '../../../domain/library/library-item';
 import type { MediaSource, MediaSources } from '../../../domain/library/media-sources';
+import type { Clock } from '../../../domain/ports/clock';
 import { PlaybackSourceLoader } from './playback-source-loader';
+import { createPlaybackStore, type PlaybackState } from './playback-state';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.1;
 /** A source that plays for this long has worked, so its later failure starts a new series of attempts. */
 const MIN_SUCCESSFUL_PLAYBACK_SEC = 3;
 const SCRUBBING_SEEK_TOLERANCE_SEC = 0.5;
+/** When a link expires during playback, a player can buffer indefinitely without reporting an error. */
+export const STALL_TIMEOUT_MS = 20_000;
 
-export interface PlaybackState {
-  /** Null until the first `play`. */
-  player: VideoPlayer | null;
-  phase: 'idle' | 'loading' | 'ready' | 'buffering' | 'failed';
-  /** Whether the video plays, or will once it has loaded or scrubbing has ended. */
-  shouldPlay: boolean;
-  isScrubbing: boolean;
-  hasEnded: boolean;
-  positionSec: number;
-  durationSec: number;
-  download: { transferredByteCount: number; totalByteCount: number | null } | null;
-  failure: Failure | null;
+interface PlaybackDependencies {
+  mediaSources: MediaSources;
+  clock: Clock;
+  createPlayer: () => VideoPlayer;
 }
 
 /** Plays one video, or one Live Photo's motion, and continues from the same position after errors. */
@@ -33,26 +29,16 @@ export class Playback {
   private subscriptions: { remove(): void }[] = [];
   /** False while the player's events can only concern a previous source. */
   private hasSource = false;
+  private cancelStallTimer?: () => void;
   private playedSec = 0;
   private isMuted = false;
 
   constructor(
     readonly item: LibraryItem,
-    private readonly mediaSources: MediaSources,
-    private readonly createPlayer: () => VideoPlayer,
+    private readonly dependencies: PlaybackDependencies,
   ) {
-    this.sourceLoader = new PlaybackSourceLoader(mediaSources, item);
-    this.state = createStore<PlaybackState>(() => ({
-      player: null,
-      phase: 'idle',
-      shouldPlay: false,
-      isScrubbing: false,
-      hasEnded: false,
-      positionSec: 0,
-      durationSec: item.durationSec ?? 0,
-      download: null,
-      failure: null,
-    }));
+    this.sourceLoader = new PlaybackSourceLoader(dependencies.mediaSources, item);
+    this.state = createPlaybackStore(item.durationSec ?? 0);
   }
 
   /** Also retries after a failure, and replays after the end. */
@@ -61,7 +47,7 @@ export class Playback {
     if (hasEnded) this.seekTo(0);
     this.state.setState({ shouldPlay: true });
     if (phase === 'idle' || phase === 'failed') {
-      this.sourceLoader = new PlaybackSourceLoader(this.mediaSources, this.item);
+      this.sourceLoader = new PlaybackSourceLoader(this.dependencies.mediaSources, this.item);
       void this.loadNextSource();
     } else if (this.hasSource) {
       player?.play();
@@ -103,15 +89,14 @@ export class Playback {
   }
 
   cancelLoading(): void {
-    this.abortController.abort();
+    this.detachSource();
     this.state.setState({ phase: 'idle', shouldPlay: false, download: null });
   }
 
   /** Aborts loading and frees the native player. Unmount its view first. */
   release(): void {
     const { player } = this.state.getState();
-    this.abortController.abort();
-    this.hasSource = false;
+    this.detachSource();
     for (const subscription of this.subscriptions) subscription.remove();
     this.state.setState(this.state.getInitialState());
     if (!player) return;
@@ -121,7 +106,7 @@ export class Playback {
   }
 
   private openPlayer(): VideoPlayer {
-    const player = this.createPlayer();
+    const player = this.dependencies.createPlayer();
     player.muted = this.isMuted;
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
     this.subscriptions = [
@@ -146,11 +131,10 @@ export class Playback {
   }
 
   private async loadNextSource(): Promise<void> {
-    this.abortController.abort();
+    this.detachSource();
     this.abortController = new AbortController();
     const { signal } = this.abortController;
     const player = this.state.getState().player ?? this.openPlayer();
-    this.hasSource = false;
     this.state.setState({ player, phase: 'loading', failure: null });
     try {
       const source = await this.sourceLoader.loadNextSource({
@@ -197,8 +181,15 @@ export class Playback {
     else player.pause();
   }
 
+  private detachSource(): void {
+    this.abortController.abort();
+    this.cancelStallTimer?.();
+    this.hasSource = false;
+  }
+
   private applyStatus(player: VideoPlayer, status: VideoPlayerStatus): void {
     if (!this.hasSource) return;
+    this.cancelStallTimer?.();
     if (status === 'error') {
       void this.loadNextSource();
     } else if (status === 'readyToPlay') {
@@ -206,6 +197,9 @@ export class Playback {
       if (player.duration > 0) this.state.setState({ durationSec: player.duration });
     } else if (status === 'loading' && this.state.getState().phase === 'ready') {
       this.state.setState({ phase: 'buffering' });
+      this.cancelStallTimer = this.dependencies.clock.setTimer(STALL_TIMEOUT_MS, () => {
+        if (!this.state.getState().hasEnded) void this.loadNextSource();
+      });
     }
   }
 

@@ -20,7 +20,11 @@ export function usePlayback(item: LibraryItem, { isMuted, isSkimming }: Playback
   const { mediaSources } = useLibrary();
   const isMotionReduced = useReducedMotion();
   const createPlayback = (): Playback =>
-    new Playback(item, mediaSources, () => createVideoPlayer(null));
+    new Playback(item, {
+      mediaSources,
+      clock: services.clock,
+      createPlayer: () => createVideoPlayer(null),
+    });
   const [playback, setPlayback] = useState(createPlayback);
   if (playback.item.id !== item.id) setPlayback(createPlayback());
 

@@ -32,7 +32,8 @@ export function VideoOverlay({
   const styles = useStyles();
   const { phase, shouldPlay, isScrubbing, hasEnded, download, failure } = useStore(
     playback.state,
-    useShallow((state) => ({ ...state, positionSec: null })),
+    // Leaves out the position, which changes several times a second.
+    useShallow(({ positionSec, ...state }) => state),
   );
 
   if (failure)
@@ -63,7 +64,13 @@ export function VideoOverlay({
     );
   }
   if (isScrubbing) return null;
-  if (shouldPlay && phase !== 'ready') return <MediaSpinner />;
+  if (shouldPlay && phase !== 'ready') {
+    return (
+      <AppPressable aria-label="Pause" aria-busy onPress={() => playback.pause()}>
+        <MediaSpinner />
+      </AppPressable>
+    );
+  }
   if (shouldPlay && !areControlsVisible) return null;
 
   const playControl = hasEnded
