@@ -9,6 +9,7 @@ import { Icon } from './icon';
 import { TONE_COLORS, type Tone } from './theme/colors';
 import { useTheme } from './theme/theme';
 import { radii, sizes, spacing } from './theme/tokens';
+import { useIsLargeText } from './use-is-large-text';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -20,10 +21,11 @@ interface BannerProps {
 /** Has the screen's side margins. The action moves to its own line when the message needs the width. */
 export function Banner({ icon, message, tone = 'neutral', action }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { content, container } = TONE_COLORS[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[container] }]}>
-      <View style={styles.message}>
+      <View style={[styles.message, isLargeText && styles.fullWidth]}>
         <Icon icon={icon} color={content} size={sizes.iconMedium} />
         <AppText variant="bodySmall" style={styles.text}>
           {message}
@@ -54,5 +56,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flex: 1 },
 });

@@ -137,6 +137,24 @@ describe('Restore', () => {
     ).toBeOnTheScreen();
   });
 
+  test('offers "Try again" after a server failure', async () => {
+    await renderScreen(newPhone, '/restore');
+    newPhone.services.codeHost.failOperations('*', new CodeHostError('server', 'Status 500'));
+
+    await pressAndSettle(newPhone, 'Restore 3 items');
+
+    expect(await screen.findByText('Restore has stopped')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  test('reports a plan that cannot be made', async () => {
+    jest.spyOn(newPhone.restore, 'planRestore').mockRejectedValue(new Error('Disk failure'));
+
+    await renderScreen(newPhone, '/restore');
+
+    expect(await screen.findByText("Couldn't prepare the restore")).toBeOnTheScreen();
+  });
+
   describe('in progress', () => {
     beforeEach(async () => {
       await renderScreen(newPhone, '/restore');
@@ -241,5 +259,25 @@ describe('Verify', () => {
     await pressAndSettle(oldPhone, /^Quick check/);
 
     expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['running', 'Checking your backup', 'Pause'],
+    ['paused', 'Check paused', 'Resume'],
+  ] as const)('shows the progress of a %s check', async (status, expectedTitle, expectedAction) => {
+    const check = {
+      kind: 'full',
+      status,
+      failure: null,
+      checkedItemCount: 1,
+      totalItemCount: 3,
+    } as const;
+    await renderScreen(oldPhone, '/verify');
+
+    await act(() => oldPhone.verifier.state.setState({ check }));
+
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+    expect(screen.getByText(/^1 of 3 items checked/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: expectedAction })).toBeOnTheScreen();
   });
 });

@@ -13,6 +13,7 @@ import { RowThumbnail } from '../../ui/list/row-thumbnail';
 import { ValueRow } from '../../ui/list/rows';
 import { ProgressBar } from '../../ui/progress-bar';
 import { spacing } from '../../ui/theme/tokens';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { useApp } from '../shell/use-app';
 import { useLiveQuery } from '../shell/use-live-query';
 import { useRunAction } from '../shell/use-run-action';
@@ -73,11 +74,14 @@ export function CurrentUploadSection(): ReactElement | null {
 export function FailedUploadRow({ item, reason }: FailedUpload): ReactElement {
   const { backup, library } = useApp();
   const runAction = useRunAction();
+  const isLargeText = useIsLargeText();
   const { assetId } = item;
   const title = describeItem(item);
   return (
     <ValueRow
-      leading={<RowThumbnail source={library.mediaSources.getAvailableThumbnail(item)} />}
+      leading={
+        !isLargeText && <RowThumbnail source={library.mediaSources.getAvailableThumbnail(item)} />
+      }
       title={title}
       subtitle={UPLOAD_FAILURE_MESSAGES[reason]}
       trailing={

@@ -9,6 +9,7 @@ import { BackHeader } from '../../ui/back-header';
 import { DelayedSpinner } from '../../ui/delayed-spinner';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
+import { PhotoAccessDenied } from '../shell/photo-access-denied';
 import { useApp } from '../shell/use-app';
 import { useCommonActions } from '../shell/use-common-actions';
 import { AlbumChecklist } from './album-checklist';
@@ -55,17 +56,7 @@ export function PhoneAlbumsScreen(): ReactElement {
       );
     }
     if (!data) return <DelayedSpinner shouldFill />;
-    if (!data.hasAccess) {
-      return (
-        <EmptyState
-          icon={ImageOff}
-          tone="warning"
-          title="Photo access is off"
-          message="Allow access in Settings to see and back up your photos."
-          actions={[openAppSettings]}
-        />
-      );
-    }
+    if (!data.hasAccess) return <PhotoAccessDenied />;
     if (!data.albums) {
       return (
         <EmptyState

@@ -2,12 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Circle from 'lucide-react-native/icons/circle';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../ui/app-text';
 import { Icon } from '../../ui/icon';
 import { useTheme } from '../../ui/theme/theme';
-import { sizes, spacing } from '../../ui/theme/tokens';
+import { sizes, spacing, typography } from '../../ui/theme/tokens';
 
 export type StepStatus = 'waiting' | 'running' | 'done' | 'failed';
 
@@ -26,9 +26,10 @@ interface SetupStepProps {
 
 export function SetupStep({ label, status, failureMessage }: SetupStepProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.step}>
-      <View style={styles.indicator}>
+      <View style={[styles.indicator, { height: typography.body.lineHeight * fontScale }]}>
         {status === 'running' ? (
           <ActivityIndicator color={colors.accent} />
         ) : (
@@ -56,7 +57,6 @@ const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: spacing.lg },
   indicator: {
     width: sizes.icon,
-    height: sizes.icon,
     alignItems: 'center',
     justifyContent: 'center',
   },

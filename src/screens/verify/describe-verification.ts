@@ -69,15 +69,14 @@ export function describeReport(
       message: 'Find out whether everything can be restored, before you need it.',
     };
   }
-  const { kind, checkedItemCount, damagedItemCount, repairableItemCount, invalidRecordCount } =
-    report;
+  const { kind, checkedItemCount, damagedItemCount, invalidRecordCount } = report;
   const checkedItems = formatCount(checkedItemCount);
   if (hasDamagedItems) {
     return {
       icon: ShieldAlert,
       tone: 'error',
       title: 'Some files need repair',
-      message: `${formatNumber(damagedItemCount)} of ${checkedItems} had a missing or damaged file. This phone can replace ${repairableItemCount === 0 ? 'none' : formatNumber(repairableItemCount)} of them.`,
+      message: `${formatNumber(damagedItemCount)} of ${checkedItems} had a missing or damaged file. Those not yet repaired are listed below.`,
     };
   }
   if (invalidRecordCount > 0) {
