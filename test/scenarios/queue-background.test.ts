@@ -108,6 +108,21 @@ describe('in a process without a screen, the task', () => {
   });
 });
 
+test('a task lets a transfer that started in the foreground finish', async () => {
+  const app = await createPhone([{}]);
+  const push = app.services.codeHost.holdNextOperation('createCommit');
+  await app.start();
+  await push.reached;
+  app.services.appLifecycle.setInForeground(false);
+
+  const task = runTask(app);
+  await app.backup.scanLibrary();
+  push.release();
+  await task;
+
+  expect(await listBadges(app)).toEqual(['done']);
+});
+
 describe('in a suspended app, a task that expires', () => {
   async function expireTask(): Promise<TestApp> {
     const app = await launchBackedUpPhone([]);

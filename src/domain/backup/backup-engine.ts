@@ -144,7 +144,7 @@ export class BackupEngine implements Worker {
   /** One small backup without a screen. Works whether or not the engine is started. */
   async runInBackground(signal: AbortSignal): Promise<void> {
     const { settings, services } = this.context;
-    const { controls } = this.scheduler;
+    const { controls, runner } = this.scheduler;
     if (!settings.state.getState().autoBackup) return;
     const isOnScreen = (): boolean => this.isStarted && services.appLifecycle.isInForeground();
     const suspendWork = (): void => {
@@ -153,7 +153,11 @@ export class BackupEngine implements Worker {
     };
     signal.addEventListener('abort', suspendWork);
     try {
-      await this.runExclusively(() => this.activate(isOnScreen() ? 'foreground' : 'background'));
+      await this.runExclusively(async () => {
+        // A run that is already in progress continues, in place of the task's own.
+        if (runner.state.getState().isRunning) return;
+        await this.activate(isOnScreen() ? 'foreground' : 'background');
+      });
       if (signal.aborted) suspendWork();
       await this.waitUntilIdle();
     } finally {
@@ -203,7 +207,7 @@ export class BackupEngine implements Worker {
     scheduler.controls.setState({ isPaused, connectionType });
     scanner.requestScan();
     // A background task has one run, which must wait for the items that the scan queues.
-    if (mode === 'background') scanner.state.setState({ scopeKey: null });
+    if (mode === 'background') scanner.invalidateScan();
     scheduler.controls.setState({ mode });
   }
 

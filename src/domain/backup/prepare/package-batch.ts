@@ -116,12 +116,13 @@ async function writeArchives(
 export async function packageBatch(request: PackageRequest): Promise<BatchPackage> {
   const { context, items, directory, signal } = request;
   const { access, cloudLibrary, limits, services } = context;
+  await services.clock.yieldToEventLoop();
   const isArchiving =
     cloudLibrary.index.getTreeMediaByteCount() + request.uncommittedTreeByteCount >=
     limits.maxTreeMediaByteCount;
   const files = items.flatMap(listPreparedFiles);
   const largeFiles = files.filter((file) => needsOwnAsset(file, isArchiving, limits));
-  const smallFiles = files.filter((file) => !largeFiles.includes(file));
+  const smallFiles = files.filter((file) => !needsOwnAsset(file, isArchiving, limits));
   const treeFiles = isArchiving ? [] : smallFiles;
   const archives = await writeArchives(request, isArchiving ? smallFiles : []);
 

@@ -26,6 +26,7 @@ export async function finishJobs(
   items: PreparedItem[],
 ): Promise<void> {
   const assetIds = items.filter(({ upload }) => upload).map(({ job }) => job.id);
+  await clock.yieldToEventLoop();
   const jobs = await selectJobs(database, assetIds);
   await database.executeStatements([
     createDeleteStatement(

@@ -86,8 +86,9 @@ export class QueueMonitor {
   }
 
   private async readSummary(): Promise<void> {
-    const { database } = this.context;
+    const { database, services } = this.context;
     try {
+      await services.clock.yieldToEventLoop();
       const [totals] = await database.selectRows<QueueTotals>(TOTALS_SQL);
       const lastBackupAtMs = await storedLastBackupAtMs.read(database);
       const hasResolvableUploads = (await listResolvableUploads(this.context)).length > 0;

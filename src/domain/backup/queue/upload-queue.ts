@@ -3,11 +3,12 @@ import { JSON_LIST, type SqlStatement } from '../../../database/sql-statement';
 import type { UploadPurpose } from '../../../database/tables/upload-jobs';
 import type { AppContext } from '../../app-context';
 import { isHigherQuality, QUALITIES, type Quality } from '../../media/quality';
+import { splitIntoChunks } from '../../split-into-chunks';
 import { RESET_ATTEMPTS, USER_PRIORITY } from './job-statements';
 
 const JOBS_PER_TASK = 1000;
 
-/** A `where` condition and its parameters. */
+/** A `where` condition. A `+` before a column keeps SQLite from using its unselective index. */
 interface Filter {
   sql: string;
   parameters: SqlValue[];
@@ -26,9 +27,9 @@ const DAMAGED_ITEMS: Filter = {
 /** Selects the `phone_items` that are the originals of records stored below `quality`. */
 export function createUpgradableFilter(quality: Quality): Filter {
   return {
-    sql: `cloud_state = 'stored' and hash = item_hash and exists (
-            select 1 from cloud_items cloud where cloud.id = phone_items.hash
-              and cloud.visibility = 'visible' and cloud.quality in ${JSON_LIST})`,
+    sql: `+cloud_state = 'stored' and hash = item_hash and item_hash in (
+            select id from cloud_items
+            where quality != 'original' and quality in ${JSON_LIST} and +visibility = 'visible')`,
     parameters: [JSON.stringify(QUALITIES.filter((other) => isHigherQuality(quality, other)))],
   };
 }
@@ -46,14 +47,11 @@ export class UploadQueue {
     });
   }
 
-  enqueueRequestedItems(assetIds: string[]): Promise<void> {
-    return this.insertJobs(
-      {
-        sql: `id in ${JSON_LIST} and +cloud_state != 'stored'`,
-        parameters: [JSON.stringify(assetIds)],
-      },
-      'requested',
-    );
+  async enqueueRequestedItems(assetIds: string[]): Promise<void> {
+    for (const chunk of splitIntoChunks(assetIds, JOBS_PER_TASK)) {
+      const sql = `id in ${JSON_LIST} and +cloud_state != 'stored'`;
+      await this.insertJobs({ sql, parameters: [JSON.stringify(chunk)] }, 'requested');
+    }
   }
 
   enqueueDamagedItems(): Promise<void> {

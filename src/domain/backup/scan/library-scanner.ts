@@ -60,6 +60,11 @@ export class LibraryScanner {
     this.task.requestRun();
   }
 
+  /** Holds back every run until the next scan is complete. */
+  invalidateScan(): void {
+    this.state.setState({ scopeKey: null });
+  }
+
   recordLibraryChange(): void {
     this.changeCount += 1;
     this.requestDelayedScan();

@@ -69,6 +69,7 @@ async function applyItems(
       matcher.putRecord(newRecord);
     }
   }
+  await context.services.clock.yieldToEventLoop();
   return [...assetIds];
 }
 
