@@ -1,5 +1,4 @@
 // Replaces the native views and modules that screens use and that the Jest presets do not cover.
-import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual('./fake-bottom-sheet'));

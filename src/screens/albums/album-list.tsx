@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
-import { View, type RefreshControlProps } from 'react-native';
+import { FlatList, View, type RefreshControlProps } from 'react-native';
 
 import { createThemedStyles } from '../../ui/theme/create-themed-styles';
 import { radii, spacing, typography } from '../../ui/theme/tokens';
@@ -10,11 +9,13 @@ import { AlbumCard, type AlbumCardContent } from './album-card';
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 180;
+const MOUNTED_SCREEN_COUNT = 5;
 const PLACEHOLDER_COUNT = 4;
 const HALF_COLUMN_GAP = spacing.md / 2;
 
-function useColumnCount(): number {
-  return Math.max(MIN_COLUMN_COUNT, Math.floor(useContentWidth() / MIN_COLUMN_WIDTH));
+function useColumns(): { columnCount: number; cellWidth: `${number}%` } {
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(useContentWidth() / MIN_COLUMN_WIDTH));
+  return { columnCount, cellWidth: `${100 / columnCount}%` };
 }
 
 interface AlbumListProps {
@@ -24,22 +25,24 @@ interface AlbumListProps {
 
 export function AlbumList({ albums, refreshControl }: AlbumListProps): ReactElement {
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<AlbumCardContent>>(null);
+  const { columnCount, cellWidth } = useColumns();
+  const listRef = useRef<FlatList<AlbumCardContent>>(null);
   useScrollToTop(listRef);
+  // A FlatList cannot change its number of columns, so the key replaces it.
   return (
-    <FlashList
+    <FlatList
+      key={columnCount}
       ref={listRef}
       testID="album-list"
       data={albums}
-      numColumns={useColumnCount()}
+      numColumns={columnCount}
       keyExtractor={(album) => album.id}
       renderItem={({ item }) => (
-        <View style={styles.cell}>
+        <View style={[styles.cell, { width: cellWidth }]}>
           <AlbumCard album={item} />
         </View>
       )}
-      // An edited album moves to the start, and the list must not scroll after it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={MOUNTED_SCREEN_COUNT}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
@@ -48,7 +51,7 @@ export function AlbumList({ albums, refreshControl }: AlbumListProps): ReactElem
 
 export function AlbumListPlaceholder(): ReactElement {
   const styles = useStyles();
-  const cellWidth = `${100 / useColumnCount()}%` as const;
+  const { cellWidth } = useColumns();
   return (
     <View
       accessible

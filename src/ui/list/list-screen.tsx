@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackHeader } from '../back-header';
@@ -36,11 +35,10 @@ export function ListScreen<Row>({
   return (
     <Screen isGrouped>
       <BackHeader title={title} />
-      <FlashList
+      <FlatList
         data={rows}
         keyExtractor={getRowKey}
         onEndReached={onEndReached}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         ListHeaderComponent={
           <View style={[styles.column, Boolean(children) && styles.header]}>
