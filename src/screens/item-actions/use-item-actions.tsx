@@ -104,7 +104,12 @@ export function useItemActions(onComplete?: () => void): ItemActions {
   return {
     toggleFavourite: createAction(toggleFavourite),
     addToAlbum: (itemIds) => guard(() => setAlbumItemIds(itemIds)),
-    saveToPhone: createAction(saveToPhone),
+    saveToPhone: (itemIds) =>
+      guard(() =>
+        runAction(async () => {
+          if (await saveToPhone(itemIds)) onComplete?.();
+        }),
+      ),
     share,
     moveToTrash: createAction(moveToTrash),
     restoreFromTrash: createAction(restoreFromTrash),

@@ -6,8 +6,11 @@ import { formatCount } from '../../ui/format/numbers';
 import { useToast } from '../../ui/toast/toast-provider';
 import { useApp } from '../shell/use-app';
 
-/** Returns a function that queues the items for restoring, and says when they will arrive. */
-export function useSaveToPhone(): (itemIds: ItemId[]) => Promise<void> {
+/**
+ * Returns a function that queues the items for restoring, and says when they will arrive.
+ * It resolves with false when photo access is off.
+ */
+export function useSaveToPhone(): (itemIds: ItemId[]) => Promise<boolean> {
   const { backup, restore, connection, settings, services } = useApp();
   const showToast = useToast();
 
@@ -28,15 +31,16 @@ export function useSaveToPhone(): (itemIds: ItemId[]) => Promise<void> {
         label: 'Open Settings',
         onPress: () => void services.systemUi.openAppSettings(),
       });
-      return;
+      return false;
     }
     const scope = { type: 'items', itemIds } as const;
     const { itemCount } = await restore.planRestore(scope);
     if (itemCount === 0) {
       showToast('Already on this phone');
-      return;
+      return true;
     }
     await restore.restoreItems(scope);
     showToast(describeSaving(itemCount), { label: 'View', onPress: () => router.push('/restore') });
+    return true;
   };
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { LibraryItem } from '../../domain/library/library-item';
 import { CoverCard } from '../../ui/media/cover-card';
 import { spacing } from '../../ui/theme/tokens';
+import { clamp } from './clamp';
 import { ItemThumbnail } from './item-thumbnail';
 import { useContentWidth } from './use-grid-metrics';
 
@@ -22,7 +23,7 @@ export function CardRow({ cards }: { cards: Card[] }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const rowWidth = useContentWidth() - 2 * spacing.lg;
   const sharedWidth = (rowWidth + spacing.sm) / cards.length - spacing.sm;
-  const cardWidth = Math.min(Math.max(sharedWidth, MIN_CARD_WIDTH * fontScale), MAX_CARD_WIDTH);
+  const cardWidth = clamp(sharedWidth, MIN_CARD_WIDTH * fontScale, MAX_CARD_WIDTH);
   return (
     <ScrollView
       horizontal

@@ -10,12 +10,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../../ui/app-text';
@@ -24,6 +19,7 @@ import { Icon } from '../../ui/icon';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles';
 import { durationsMs, radii, sizes, spacing } from '../../ui/theme/tokens';
 import { useApp } from '../shell/use-app';
+import { clamp } from './clamp';
 import { findAdjacentMonthStart } from './grid-layout';
 import type { GridViewport } from './grid-viewport';
 import { useLatestTask } from './use-latest-task';

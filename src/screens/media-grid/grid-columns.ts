@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 const PREFERRED_TILE_SIZE = 130;
 const MIN_DEFAULT_COLUMN_COUNT = 3;
 const MIN_COLUMN_COUNT = 2;
@@ -11,7 +13,7 @@ function getDefaultColumnCount(gridWidth: number): number {
 
 /** `columnOffset` is `Settings.gridColumnOffset`. */
 export function getColumnCount(gridWidth: number, columnOffset: number): number {
-  const offset = Math.min(Math.max(columnOffset, -MAX_COLUMN_OFFSET), MAX_COLUMN_OFFSET);
+  const offset = clamp(columnOffset, -MAX_COLUMN_OFFSET, MAX_COLUMN_OFFSET);
   return Math.max(MIN_COLUMN_COUNT, getDefaultColumnCount(gridWidth) + offset);
 }
 

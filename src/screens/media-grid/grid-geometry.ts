@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import {
   findBlockIndex,
   findLastBlockIndex,
@@ -29,10 +30,6 @@ export function getHeaderHeight(block: GridBlock, metrics: GridMetrics): number 
   if (!block.isFirstOfMonth) return metrics.dayTitleHeight;
   const margin = block.firstItemIndex === 0 ? metrics.firstMonthMargin : metrics.monthMargin;
   return margin + metrics.monthTitleHeight + metrics.dayTitleHeight;
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 /** The exact position of every block and tile, measured from the top of the first block. */

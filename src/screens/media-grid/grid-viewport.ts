@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import type { GridGeometry, ItemHit } from './grid-geometry';
 import { findBlock, findItemIndex, getItemWindow, getMonth } from './grid-layout';
 
@@ -107,6 +108,6 @@ export class GridViewport {
   }
 
   private clampOffset(offset: number): number {
-    return Math.min(Math.max(offset, 0), this.maxOffset);
+    return clamp(offset, 0, this.maxOffset);
   }
 }

@@ -1,6 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -19,7 +16,7 @@ export function ItemThumbnail({ item, style }: ItemThumbnailProps): ReactElement
   return item ? (
     <LoadingThumbnail item={item} style={style} />
   ) : (
-    <Thumbnail icon={Images} style={style} />
+    <Thumbnail problem="empty" style={style} />
   );
 }
 
@@ -31,14 +28,14 @@ function LoadingThumbnail({
   const [undecodableKey, setUndecodableKey] = useState<string | null>(null);
 
   if (problem === 'unavailable' || undecodableKey === key) {
-    return <Thumbnail icon={ImageOff} style={style} />;
+    return <Thumbnail problem="unavailable" style={style} />;
   }
   return (
     <Thumbnail
       source={source}
       thumbhash={item.thumbhash}
       recyclingKey={key}
-      icon={problem === 'unreachable' ? CloudOff : undefined}
+      problem={problem}
       onError={() => setUndecodableKey(key)}
       style={style}
     />

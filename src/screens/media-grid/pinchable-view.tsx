@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler';
 import Animated, {
-  clamp,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
@@ -11,6 +10,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { durationsMs } from '../../ui/theme/tokens';
+import { clamp } from './clamp';
 import type { Point } from './grid-viewport';
 
 const MIN_PREVIEW_SCALE = 0.85;

@@ -3,6 +3,7 @@ import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 
 import type { ItemId } from '../../domain/library/library-item';
 import { useLibrary } from '../shell/use-library';
+import { clamp } from './clamp';
 import type { GridContext } from './grid-context';
 import { getItemWindow } from './grid-layout';
 import type { GridViewport, Point } from './grid-viewport';
@@ -31,7 +32,7 @@ function computeAutoScrollStep(y: number, viewportHeight: number): number {
   const topDepth = Math.max(AUTO_SCROLL_EDGE_HEIGHT - y, 0);
   const bottomDepth = Math.max(y - (viewportHeight - AUTO_SCROLL_EDGE_HEIGHT), 0);
   const depthFraction = (bottomDepth - topDepth) / AUTO_SCROLL_EDGE_HEIGHT;
-  return Math.min(Math.max(depthFraction, -1), 1) * MAX_AUTO_SCROLL_STEP;
+  return clamp(depthFraction, -1, 1) * MAX_AUTO_SCROLL_STEP;
 }
 
 /** A long press followed by a drag selects every item between its start and the finger. */
@@ -44,7 +45,7 @@ export function useDragSelection(grid: GridContext, viewport: GridViewport): Pan
   const selectUpToFinger = (): void => {
     const drag = dragRef.current;
     if (!drag) return;
-    const y = Math.min(Math.max(drag.point.y, 0), viewport.height);
+    const y = clamp(drag.point.y, 0, viewport.height);
     const { itemIndex } = viewport.findItemAt({ x: drag.point.x, y });
     if (itemIndex === drag.currentIndex) return;
     drag.currentIndex = itemIndex;

@@ -1,5 +1,5 @@
 import Cloud from 'lucide-react-native/icons/cloud';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { AlbumSummary } from '../../domain/library/library-browser';
 import { navigateBack } from '../../ui/back-header';
@@ -14,7 +14,7 @@ import type { Selection } from '../media-grid/selection';
 import { useSelectedCount, useSelection } from '../media-grid/use-selection';
 import { AppBanner } from '../shell/app-banner';
 import { useSignInGuard } from '../shell/sign-in-guard';
-import { useRunAction } from '../shell/use-run-action';
+import { usePendingAction } from '../shell/use-pending-action';
 import { PHONE_ERROR_TITLE, PhoneEmptyState } from '../timeline/phone-empty-state';
 import { PhotoAccessGate } from '../timeline/photo-access-gate';
 import { PickerHeader } from './picker-header';
@@ -71,28 +71,19 @@ function AddButton({
   selection: Selection;
 }): ReactElement {
   const guard = useSignInGuard();
-  const runAction = useRunAction();
   const addToAlbum = useAddToAlbum();
   const selectedCount = useSelectedCount(selection);
-  const [isAdding, setIsAdding] = useState(false);
-
-  async function addSelectedItems(): Promise<void> {
-    setIsAdding(true);
-    try {
-      await addToAlbum(album, selection.getItemIds());
-      navigateBack();
-    } finally {
-      setIsAdding(false);
-    }
-  }
-
+  const { isLoading, onPress } = usePendingAction(async () => {
+    await addToAlbum(album, selection.getItemIds());
+    navigateBack();
+  });
   return (
     <Button
       label={selectedCount === 0 ? 'Add' : `Add ${formatNumber(selectedCount)}`}
       isCompact
       isDisabled={selectedCount === 0}
-      isLoading={isAdding}
-      onPress={() => guard(() => runAction(addSelectedItems))}
+      isLoading={isLoading}
+      onPress={() => guard(onPress)}
     />
   );
 }

@@ -1,16 +1,16 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { EmptyState } from '../../ui/empty-state';
+import { PhotoAccessDenied } from '../shell/photo-access-denied';
 import { useApp } from '../shell/use-app';
 import { useIsDemo } from '../shell/use-is-demo';
 import { useRunAction } from '../shell/use-run-action';
 
 /** Shows `children` while the app may read the phone's library, and otherwise asks for access. */
 export function PhotoAccessGate({ children }: { children: ReactNode }): ReactNode {
-  const { backup, services } = useApp();
+  const { backup } = useApp();
   const isDemo = useIsDemo();
   const runAction = useRunAction();
   const permission = useStore(backup.state, (state) => state.permission);
@@ -28,18 +28,5 @@ export function PhotoAccessGate({ children }: { children: ReactNode }): ReactNod
       />
     );
   }
-  return (
-    <EmptyState
-      icon={ImageOff}
-      tone="warning"
-      title="Photo access is off"
-      message="Allow access in Settings to see and back up your photos."
-      actions={[
-        {
-          label: 'Open Settings',
-          onPress: () => runAction(() => services.systemUi.openAppSettings()),
-        },
-      ]}
-    />
-  );
+  return <PhotoAccessDenied />;
 }

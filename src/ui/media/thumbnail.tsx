@@ -1,5 +1,7 @@
 import { Image } from 'expo-image';
-import type { LucideIcon } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -10,14 +12,16 @@ import { durationsMs, radii, sizes, spacing } from '../theme/tokens';
 
 const FADE = { duration: durationsMs.short, skipOnCacheHit: 'all' } as const;
 
+const PROBLEM_ICONS = { empty: Images, unavailable: ImageOff, unreachable: CloudOff };
+
 interface ThumbnailProps {
   source?: MediaSource | null;
   /** Drawn until `source` has loaded. */
   thumbhash?: string | null;
   /** Identifies the picture, so that a recycled view never shows the previous one. */
   recyclingKey?: string;
-  /** Explains why there is no `source`. */
-  icon?: LucideIcon;
+  /** Why there is no `source`. */
+  problem?: keyof typeof PROBLEM_ICONS | null;
   onError?: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -27,7 +31,7 @@ export function Thumbnail({
   source,
   thumbhash,
   recyclingKey,
-  icon,
+  problem,
   onError,
   style,
 }: ThumbnailProps): ReactElement {
@@ -37,6 +41,7 @@ export function Thumbnail({
     <View style={[styles.frame, style]}>
       {hasPicture && (
         <Image
+          testID="thumbnail"
           source={source}
           placeholder={thumbhash ? { thumbhash } : null}
           recyclingKey={recyclingKey}
@@ -50,10 +55,10 @@ export function Thumbnail({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {icon && (
-        <View style={hasPicture && styles.iconDisc}>
+      {problem && (
+        <View testID={`thumbnail-${problem}`} style={hasPicture && styles.iconDisc}>
           <Icon
-            icon={icon}
+            icon={PROBLEM_ICONS[problem]}
             color={hasPicture ? 'onMedia' : 'textSecondary'}
             size={hasPicture ? sizes.iconMedium : sizes.icon}
           />
