@@ -9,18 +9,18 @@ import { navigateBack } from '../../ui/back-header';
 import { IconButton } from '../../ui/icon-button';
 import { MenuSheet } from '../../ui/sheet/menu-sheet';
 import { ThemeProvider, useTheme } from '../../ui/theme/theme';
-import { sizes } from '../../ui/theme/tokens';
 import { useItemActions } from '../item-actions/use-item-actions';
 import { reportViewedItem } from '../media-grid/viewer-link';
 import { ActionBar } from './controls/action-bar';
+import { BottomBar } from './controls/bottom-bar';
 import { ControlsLayer } from './controls/controls-layer';
 import { InfoSheet } from './controls/info-sheet';
 import { listViewerActions } from './controls/list-viewer-actions';
 import { TopBar } from './controls/top-bar';
 import { useControlsVisibility } from './controls/use-controls-visibility';
+import { AreaBetweenBarsContext, type VerticalBounds } from './page/area-between-bars';
 import { ViewerPage } from './page/viewer-page';
 import type { Cursor } from './paging/cursor';
-import { Filmstrip } from './paging/filmstrip';
 import { Pager } from './paging/pager';
 import { useDismissal } from './paging/use-dismissal';
 import { LiveButton } from './playback/live-button';
@@ -39,6 +39,7 @@ export function Viewer({ collection, cursor, onMove }: ViewerProps): ReactElemen
   const { colors } = useTheme();
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState<Size>({ width: windowSize.width, height: windowSize.height });
+  const [areaBetweenBars, setAreaBetweenBars] = useState<VerticalBounds | null>(null);
   const [openSheet, setOpenSheet] = useState<'info' | 'menu' | null>(null);
   const [zoomedItemId, setZoomedItemId] = useState<ItemId | null>(null);
   const [isSkimming, setIsSkimming] = useState(false);
@@ -88,32 +89,35 @@ export function Viewer({ collection, cursor, onMove }: ViewerProps): ReactElemen
         ]}
       />
       <ThemeProvider colorScheme="dark">
-        <Pager
-          cursor={cursor}
-          size={size}
-          dismissal={dismissal}
-          isZoomed={zoomedItemId !== null}
-          onMove={onMove}
-          onDismiss={navigateBack}
-          onSwipeUp={showInfo}
-          renderPage={(pageItem, turnPage) => (
-            <ViewerPage
-              item={pageItem}
-              size={size}
-              playback={playback}
-              isZoomed={pageItem.id === zoomedItemId}
-              isSkimming={isSkimming}
-              areControlsVisible={areControlsVisible}
-              onZoomChange={(isZoomed) => applyZoom(pageItem.id, isZoomed)}
-              onTap={() => setControlsVisible(!areControlsVisible)}
-              onTurnPage={turnPage}
-            />
-          )}
-        />
+        <AreaBetweenBarsContext value={areaBetweenBars}>
+          <Pager
+            cursor={cursor}
+            size={size}
+            dismissal={dismissal}
+            isZoomed={zoomedItemId !== null}
+            onMove={onMove}
+            onDismiss={navigateBack}
+            onSwipeUp={showInfo}
+            renderPage={(pageItem, turnPage) => (
+              <ViewerPage
+                item={pageItem}
+                size={size}
+                playback={playback}
+                isZoomed={pageItem.id === zoomedItemId}
+                isSkimming={isSkimming}
+                areControlsVisible={areControlsVisible}
+                onZoomChange={(isZoomed) => applyZoom(pageItem.id, isZoomed)}
+                onTap={() => setControlsVisible(!areControlsVisible)}
+                onTurnPage={turnPage}
+              />
+            )}
+          />
+        </AreaBetweenBarsContext>
         <ControlsLayer
           isVisible={areControlsVisible}
           dismissal={dismissal}
           onTouch={postponeHiding}
+          onAreaBetweenBarsChange={setAreaBetweenBars}
           top={
             <TopBar item={item} onBack={navigateBack}>
               {isCompact && <ActionBar actions={barActions} isCompact />}
@@ -134,16 +138,14 @@ export function Viewer({ collection, cursor, onMove }: ViewerProps): ReactElemen
             ) : (
               <>
                 {videoControls}
-                {cursor.neighbourhood.items.length > 1 && (
-                  <Filmstrip
-                    cursor={cursor}
-                    width={Math.min(size.width, sizes.maxFormWidth)}
-                    isSkimming={isSkimming}
-                    onSkimmingChange={setIsSkimming}
-                    onMove={onMove}
-                  />
-                )}
-                <ActionBar actions={barActions} />
+                <BottomBar
+                  actions={barActions}
+                  cursor={cursor}
+                  width={size.width}
+                  isSkimming={isSkimming}
+                  onSkimmingChange={setIsSkimming}
+                  onMove={onMove}
+                />
               </>
             )
           }

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles';
 import { durationsMs, spacing } from '../../../ui/theme/tokens';
+import type { VerticalBounds } from '../page/area-between-bars';
 import type { Dismissal } from '../paging/use-dismissal';
 
 const FADE = { duration: durationsMs.medium, reduceMotion: ReduceMotion.Never };
@@ -27,6 +28,7 @@ interface ControlsLayerProps {
   accessory: ReactNode;
   bottom: ReactNode;
   onTouch: () => void;
+  onAreaBetweenBarsChange: (bounds: VerticalBounds) => void;
 }
 
 /** The bars over the picture, inside the safe area. The system's bars follow them. */
@@ -37,6 +39,7 @@ export function ControlsLayer({
   accessory,
   bottom,
   onTouch,
+  onAreaBetweenBarsChange,
 }: ControlsLayerProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -55,7 +58,12 @@ export function ControlsLayer({
       {isFocused && <StatusBar style="light" hidden={!isVisible} animated />}
       {isFocused && <NavigationBar style="light" />}
       <View style={[styles.bar, sideInsets, { paddingTop: insets.top }]}>{top}</View>
-      <View style={[styles.middle, sideInsets, isVisible ? styles.visible : styles.hidden]}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          onAreaBetweenBarsChange({ top: layout.y, height: layout.height })
+        }
+        style={[styles.middle, sideInsets, isVisible ? styles.visible : styles.hidden]}
+      >
         {accessory}
       </View>
       {bottom && (

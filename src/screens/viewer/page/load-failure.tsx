@@ -1,6 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Failure } from '../../../domain/failure';
@@ -11,6 +10,7 @@ import { useIsOffline } from '../../cloud/use-is-offline';
 import { describeFailure } from '../../shell/describe-failure';
 import { useApp } from '../../shell/use-app';
 import { useCommonActions } from '../../shell/use-common-actions';
+import { AreaBetweenBars } from './area-between-bars';
 import { MediaCard } from './media-card';
 
 interface LoadFailureProps {
@@ -37,9 +37,9 @@ export function LoadFailure({ title, failure, onRetry }: LoadFailureProps): Reac
 
   if (isOffline && failure.kind === 'unreachable') {
     return (
-      <View style={styles.notice}>
+      <AreaBetweenBars alignment="flex-end">
         <Chip icon={WifiOff} label="Offline. Showing a preview." />
-      </View>
+      </AreaBetweenBars>
     );
   }
   const action =
@@ -60,8 +60,3 @@ export function LoadFailure({ title, failure, onRetry }: LoadFailureProps): Reac
     </MediaCard>
   );
 }
-
-const styles = StyleSheet.create({
-  // Between the top bar and the subject of the picture.
-  notice: { position: 'absolute', top: '22%', pointerEvents: 'none' },
-});

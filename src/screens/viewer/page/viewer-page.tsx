@@ -4,7 +4,6 @@ import { fitContainer } from 'react-native-zoom-toolkit';
 import { useStore } from 'zustand';
 
 import type { LibraryItem } from '../../../domain/library/library-item';
-import { spacing } from '../../../ui/theme/tokens';
 import type { Playback } from '../playback/playback';
 import { VideoOverlay } from '../playback/video-overlay';
 import type { Size } from '../viewer-tokens';
@@ -121,7 +120,7 @@ const styles = StyleSheet.create({
   overlay: {
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
+
     pointerEvents: 'box-none',
   },
 });

@@ -34,7 +34,7 @@ const CENTRE_SCALE = 1.2;
 const SIDE_OPACITY = 0.7;
 const DECELERATION = 0.995;
 
-interface FilmstripProps {
+export interface FilmstripProps {
   cursor: Cursor;
   width: number;
   isSkimming: boolean;

@@ -52,6 +52,14 @@ export function usePagerGesture({
   const axis = useSharedValue<'horizontal' | 'vertical' | null>(null);
   const startPosition = useSharedValue(0);
 
+  function chooseAxis(directionX: number, directionY: number): void {
+    'worklet';
+    const isHorizontal = Math.abs(directionX) > Math.abs(directionY);
+    axis.set(isHorizontal ? 'horizontal' : 'vertical');
+    if (isHorizontal) cancelAnimation(position);
+    startPosition.set(position.get());
+  }
+
   function dragPages(translationX: number): void {
     'worklet';
     const draggedPosition = startPosition.get() - translationX / slotWidth;
@@ -62,11 +70,13 @@ export function usePagerGesture({
   function settlePages(velocityX: number): void {
     'worklet';
     const previousSlot = targetSlot.get();
-    // Counts from `previousSlot`, so a fling that interrupts the previous one adds a page.
-    const flingPosition = previousSlot + position.get() - startPosition.get();
+    const dragDirection = Math.sign(position.get() - startPosition.get());
+    const flingDirection = -Math.sign(velocityX);
     let slot = Math.round(position.get());
-    if (velocityX < -FLING_VELOCITY) slot = Math.ceil(flingPosition);
-    if (velocityX > FLING_VELOCITY) slot = Math.floor(flingPosition);
+    if (Math.abs(velocityX) > FLING_VELOCITY) {
+      // A fling against the drag cancels it.
+      slot = flingDirection === -dragDirection ? previousSlot : previousSlot + flingDirection;
+    }
     slot = clamp(slot, Math.max(firstSlot, previousSlot - 1), Math.min(lastSlot, previousSlot + 1));
     targetSlot.set(slot);
     position.set(withTiming(slot, SETTLE_TIMING));
@@ -97,10 +107,7 @@ export function usePagerGesture({
       // The translation restarts from zero at activation, so the first movement decides.
       if (axis.get() === null) {
         if (Math.hypot(translationX, translationY) < MIN_DIRECTION_DISTANCE) return;
-        const isHorizontal = Math.abs(translationX) > Math.abs(translationY);
-        axis.set(isHorizontal ? 'horizontal' : 'vertical');
-        if (isHorizontal) cancelAnimation(position);
-        startPosition.set(position.get());
+        chooseAxis(translationX, translationY);
       }
       if (axis.get() === 'horizontal') {
         dragPages(translationX);
@@ -110,6 +117,8 @@ export function usePagerGesture({
       }
     },
     onDeactivate: ({ translationY, velocityX, velocityY, canceled }) => {
+      // A very short fling can end before its first update.
+      if (axis.get() === null) chooseAxis(velocityX, velocityY);
       if (axis.get() === 'horizontal') settlePages(canceled ? 0 : velocityX);
       if (axis.get() === 'vertical') settleDismissal(canceled ? 0 : translationY, velocityY);
     },
