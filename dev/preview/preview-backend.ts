@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { cp, rename } from 'node:fs/promises';
 import path from 'node:path';
 
+import type { Clock } from '../../src/domain/ports/clock';
 import type { Settings } from '../../src/domain/settings/settings-store';
 import type { Limits } from '../local-github-server/limits';
 import { LocalGitHubServer } from '../local-github-server/local-github-server';
@@ -22,6 +23,8 @@ export interface PreviewBackendOptions {
   /** Defaults to a free port. */
   port?: number;
   limits?: Partial<Limits>;
+  /** Of the server and the phone. The page keeps the browser's clock. */
+  clock?: Clock;
 }
 
 /** Everything behind one preview page. Changes to `server` and `phone` reach an open page. */
@@ -35,12 +38,12 @@ export class PreviewBackend {
   ) {}
 
   static async start(options: PreviewBackendOptions): Promise<PreviewBackend> {
-    const { bundle, dataDirectory, port, limits } = options;
+    const { bundle, dataDirectory, port, limits, clock } = options;
     const sourceDirectory = options.sourceDirectory ?? (await copySampleLibrary(dataDirectory));
     const loopbackServer = await LoopbackServer.start(port);
-    const server = await LocalGitHubServer.start({ dataDirectory, limits });
+    const server = await LocalGitHubServer.start({ dataDirectory, limits, clock });
     const deviceDirectory = path.join(dataDirectory, 'preview-device');
-    const phone = new SimulatedPhone({ server, deviceDirectory, sourceDirectory });
+    const phone = new SimulatedPhone({ server, deviceDirectory, sourceDirectory, clock });
     const webServer = new PreviewWebServer(loopbackServer, phone, bundle);
     return new PreviewBackend(loopbackServer.origin, sourceDirectory, server, phone, webServer);
   }

@@ -1,0 +1,75 @@
+import { ANY_PATH, goOffline, goOnline, SERVER_ERROR, setFault, STALL } from '../faults';
+import type { Scenario } from '../scenario';
+
+const VIDEO_TILE = /^Video, 14 seconds/;
+
+export const VIEWER_SCENARIOS: Scenario[] = [
+  {
+    fixture: 'backedUp',
+    scenes: [
+      { name: 'viewer-photo', act: (driver) => driver.pressTile(1), expectedText: 'Add to album' },
+      {
+        name: 'viewer-info',
+        act: (driver) => driver.pressControls('Info'),
+        expectedText: 'summit-sunset.jpg',
+      },
+      {
+        name: 'viewer-video',
+        act: async (driver) => {
+          await driver.dismissSheet();
+          await driver.pressControls(/^Back$/, VIDEO_TILE);
+          await driver.waitForText('0:01');
+          await driver.pressControls('Pause');
+        },
+        expectedText: /^Play$/,
+      },
+    ],
+  },
+  {
+    fixture: 'newPhone',
+    path: '/cloud',
+    scenes: [
+      { name: 'cloud-new-phone', expectedText: VIDEO_TILE },
+      {
+        name: 'viewer-loading',
+        act: async (driver) => {
+          setFault(driver, ANY_PATH, STALL);
+          await driver.pressTile(2);
+        },
+        expectedText: 'Add to album',
+      },
+      {
+        name: 'share-progress',
+        act: (driver) => driver.pressControls('Share'),
+        expectedText: 'Getting ready to share',
+      },
+      {
+        name: 'viewer-offline',
+        act: async (driver) => {
+          await driver.pressControls('Cancel sharing');
+          goOffline(driver);
+        },
+        expectedText: 'Offline. Showing a preview.',
+      },
+      {
+        name: 'viewer-menu',
+        act: (driver) => driver.pressControls('More'),
+        expectedText: 'Save to phone',
+      },
+      {
+        name: 'viewer-error',
+        act: async (driver) => {
+          await driver.dismissSheet();
+          setFault(driver, ANY_PATH, SERVER_ERROR);
+          goOnline(driver);
+        },
+        expectedText: "Couldn't load this photo",
+      },
+      {
+        name: 'viewer-video-error',
+        act: (driver) => driver.pressControls(/^Back$/, VIDEO_TILE),
+        expectedText: "Couldn't play this video",
+      },
+    ],
+  },
+];
