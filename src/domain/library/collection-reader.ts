@@ -36,9 +36,11 @@ export class CollectionReader {
     return JSON.parse(row?.json ?? '[]') as DayCount[];
   }
 
-  async listItemIds({ day, offset, limit }: ItemWindow = WHOLE_WINDOW): Promise<ItemId[]> {
+  async listItemIds(window = WHOLE_WINDOW): Promise<ItemId[]> {
+    const { day, offset, limit, isWithinDay } = window;
     const { sql, parameters } = createUnionSelect(this.sources, ORDER_COLUMNS, {
-      condition: createFragment('item.day <= ?', day),
+      condition: createFragment(isWithinDay ? 'item.day = ?' : 'item.day <= ?', day),
+      isWithinDay,
     });
     const [row] = await this.database.selectRows<{ json: string }>(
       `select json_group_array(id_prefix || id) as json

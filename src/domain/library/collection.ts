@@ -22,6 +22,8 @@ export interface ItemWindow {
   day: string;
   offset: number;
   limit: number;
+  /** Ends the window with `day`, so that a sparse collection needs no search of older days. */
+  isWithinDay?: boolean;
 }
 
 /** The fields that order an item within a collection. */

@@ -9,6 +9,8 @@ import { combineConditions, createFragment, joinFragments, type SqlFragment } fr
 export interface ItemSource {
   origin: ItemOrigin;
   from: string;
+  /** Replaces `from` in a query for one day. */
+  fromWithinDay?: string;
   conditions: SqlFragment[];
 }
 
@@ -68,8 +70,10 @@ export async function listItemSources(
       return [
         {
           origin: 'cloud',
-          // `cross join` fixes the join order, so that the cost follows the album's size.
+          // `cross join` fixes the join order, so that the cost follows the album's size or the day's.
           from: 'album_items member cross join cloud_items item on item.id = member.item_hash',
+          fromWithinDay:
+            'cloud_items item cross join album_items member on item.id = member.item_hash',
           conditions: [IS_VISIBLE, createFragment('member.album_id = ?', collection.albumId)],
         },
       ];
@@ -82,17 +86,25 @@ export async function listItemSources(
   }
 }
 
+interface SelectOptions {
+  condition?: SqlFragment;
+  /** Whether `condition` selects one day. */
+  isWithinDay?: boolean;
+  suffix?: string;
+}
+
 /** One `select` for each source, joined by `union all`. Each adds the column `id_prefix`. */
 export function createUnionSelect(
   sources: ItemSource[],
   columns: string,
-  { condition, suffix = '' }: { condition?: SqlFragment; suffix?: string } = {},
+  { condition, isWithinDay, suffix = '' }: SelectOptions = {},
 ): SqlFragment {
-  const selects = sources.map(({ origin, from, conditions }) => {
+  const selects = sources.map(({ origin, from, fromWithinDay = from, conditions }) => {
+    const tables = isWithinDay ? fromWithinDay : from;
     const idPrefix = origin === 'phone' ? PHONE_ID_PREFIX : CLOUD_ID_PREFIX;
     const where = combineConditions('and', condition ? [...conditions, condition] : conditions);
     return createFragment(
-      `select ${columns}, '${idPrefix}' as id_prefix from ${from} where ${where.sql} ${suffix}`,
+      `select ${columns}, '${idPrefix}' as id_prefix from ${tables} where ${where.sql} ${suffix}`,
       ...where.parameters,
     );
   });

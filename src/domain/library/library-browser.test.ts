@@ -41,6 +41,15 @@ test('reads a window that starts inside a day and continues into older days', as
   expect(items.map((item) => item.fileName)).toEqual(['lake.jpg', 'old.jpg']);
 });
 
+test('ends a window with its day when it is within one day', async () => {
+  const { browser, albumId } = await launchWithItems();
+  const itemWindow = { day: '2024-05-03', offset: 0, limit: 2, isWithinDay: true };
+
+  const items = await browser.queryItems({ type: 'album', albumId }, itemWindow).load();
+
+  expect(items.map((item) => item.fileName)).toEqual(['lake.jpg']);
+});
+
 test('finds the index of an item among phone and cloud items', async () => {
   const { browser } = await launchWithItems();
 
