@@ -1,9 +1,10 @@
 import { CodeHostError } from '../../src/domain/ports/code-host-error';
 import type { FakeCodeHostServer } from '../fakes/code-host/fake-code-host-server';
 import type { Operation } from '../fakes/code-host/operation-pipeline';
+import type { TestServices } from '../fakes/create-test-services';
 import { isDatabaseCommit, isRequest, type CallPoint } from '../faults/killable-process';
 import type { EventLoop } from './event-loop';
-import type { ActionOf } from './scenario';
+import type { ActionOf, Fault } from './scenario';
 import type { SeededRandom } from './seeded-random';
 import type { SimulatedClock } from './simulated-clock';
 
@@ -20,6 +21,7 @@ const RATE_LIMIT_MS = 5 * 60_000;
 /** One local call in this many takes time, which interleaves the tasks within a process. */
 const DELAYED_CALL_INTERVAL = 12;
 const MAX_CALL_DELAY_MS = 30;
+const UNLIMITED_BYTE_COUNT = 1e12;
 
 function isKillTarget({ target, stage }: ActionOf<'killProcess'>, point: CallPoint): boolean {
   if (point.stage !== stage) return false;
@@ -28,10 +30,10 @@ function isKillTarget({ target, stage }: ActionOf<'killProcess'>, point: CallPoi
 }
 
 /** Counts a match against each fault, and removes and returns the first whose turn it is. */
-function takeDueFault<Fault extends { skipCount: number }>(
-  faults: Fault[],
-  isMatch: (fault: Fault) => boolean,
-): Fault | undefined {
+function takeDueFault<Pending extends { skipCount: number }>(
+  faults: Pending[],
+  isMatch: (fault: Pending) => boolean,
+): Pending | undefined {
   const matches = faults.filter(isMatch);
   for (const fault of matches) fault.skipCount -= 1;
   const dueFault = matches.find(({ skipCount }) => skipCount < 0);
@@ -41,21 +43,46 @@ function takeDueFault<Fault extends { skipCount: number }>(
 
 /** The latencies and the pending faults of one device. */
 export class FaultInjector {
-  kills: ActionOf<'killProcess'>[] = [];
-  requestFaults: ActionOf<'failRequest'>[] = [];
-  /** Every later transaction fails, as on a full disk. */
-  remainingCommitCount = Infinity;
   failedCommitCount = 0;
+  private kills: ActionOf<'killProcess'>[] = [];
+  private requestFaults: ActionOf<'failRequest'>[] = [];
+  private commitFaults: ActionOf<'fillDiskForTransactions'>[] = [];
+  private remainingCommitFailureCount = 0;
 
   constructor(
     private readonly environment: Environment,
     private readonly clock: SimulatedClock,
+    private readonly services: TestServices,
   ) {}
+
+  addFault(fault: Fault): unknown {
+    const { fileStore, networkMonitor } = this.services;
+    switch (fault.type) {
+      case 'setConnection':
+        return networkMonitor.setConnectionType(fault.connectionType);
+      case 'killProcess':
+        return this.kills.push({ ...fault });
+      case 'failRequest':
+        return this.requestFaults.push({ ...fault });
+      case 'fillDiskForTransactions':
+        return this.commitFaults.push({ ...fault });
+      case 'fillDiskForFiles':
+        fileStore.capacityByteCount = fileStore.usedByteCount + fault.freeByteCount;
+        return this.environment.loop.schedule(fault.durationMs, () => this.freeDisk());
+      case 'expireTokens':
+        return this.environment.server.expireAccessTokens();
+      case 'setClock':
+        return (this.clock.skewMs = fault.skewMs);
+    }
+  }
 
   clearFaults(): void {
     this.kills = [];
     this.requestFaults = [];
-    this.remainingCommitCount = Infinity;
+    this.commitFaults = [];
+    this.remainingCommitFailureCount = 0;
+    this.freeDisk();
+    this.services.networkMonitor.setConnectionType('wifi');
   }
 
   takeKill(point: CallPoint): boolean {
@@ -65,10 +92,7 @@ export class FaultInjector {
   /** Delays nothing inside a transaction, so that the oracle never reads uncommitted rows. */
   disturbLocalCall(point: CallPoint): Promise<void> | undefined {
     const { loop, random } = this.environment;
-    if (isDatabaseCommit(point) && point.stage === 'before' && this.remainingCommitCount-- <= 0) {
-      this.failedCommitCount += 1;
-      throw new Error('database or disk is full');
-    }
+    if (isDatabaseCommit(point) && point.stage === 'before') this.failCommitIfDue();
     const isOutsideTransaction =
       point.port !== 'sqlConnection' ||
       point.method === 'selectRows' ||
@@ -85,6 +109,19 @@ export class FaultInjector {
     } finally {
       await loop.sleep(random.getInteger(MAX_LATENCY_MS));
     }
+  }
+
+  private freeDisk(): void {
+    this.services.fileStore.capacityByteCount = UNLIMITED_BYTE_COUNT;
+  }
+
+  private failCommitIfDue(): void {
+    const dueFault = takeDueFault(this.commitFaults, () => true);
+    this.remainingCommitFailureCount += dueFault?.failureCount ?? 0;
+    if (this.remainingCommitFailureCount === 0) return;
+    this.remainingCommitFailureCount -= 1;
+    this.failedCommitCount += 1;
+    throw new Error('database or disk is full');
   }
 
   private async executeWithFault(

@@ -45,7 +45,7 @@ export class SimulatedDevice {
       codeHostServer: server,
       cryptography: random,
     });
-    this.faults = new FaultInjector(environment, this.clock);
+    this.faults = new FaultInjector(environment, this.clock, this.services);
     this.phoneLibrary = new PhoneLibrary(this.services.mediaLibrary);
     this.database = this.services.openSqlConnection('persistent').then(LocalDatabase.open);
   }

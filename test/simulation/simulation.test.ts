@@ -9,8 +9,14 @@ const firstSeed = Number(process.env.SIMULATION_SEED ?? 1);
 const runCount = Number(process.env.SIMULATION_RUN_COUNT ?? 200);
 const seeds = Array.from({ length: runCount }, (_, index) => firstSeed + index);
 
-test.each(seeds)('keeps every invariant in the scenario of seed %i', async (seed) => {
-  const property = fc.property(scenarioArbitrary, (scenario) => new Simulation(scenario).run());
+const SHRINK_TIMEOUT_MS = 600_000;
 
-  await fc.assert(property, { seed, numRuns: 1, endOnFailure: runCount > 1 });
-});
+test.each(seeds)(
+  'keeps every invariant in the scenario of seed %i',
+  async (seed) => {
+    const property = fc.property(scenarioArbitrary, (scenario) => new Simulation(scenario).run());
+
+    await fc.assert(property, { seed, numRuns: 1, endOnFailure: runCount > 1 });
+  },
+  SHRINK_TIMEOUT_MS,
+);

@@ -10,7 +10,7 @@ import {
   assertEditsArePreserved,
 } from './final-invariants';
 import { SMALL_LIMITS } from './media-catalog';
-import type { Action, ActionOf, Scenario } from './scenario';
+import type { Action, Scenario } from './scenario';
 import { SeededRandom } from './seeded-random';
 import { SimulatedClock } from './simulated-clock';
 import { SimulatedDevice } from './simulated-device';
@@ -24,7 +24,6 @@ const NO_MUTATION: Mutation = () => (_, execute) => execute();
 /** Longer than every backoff, and than the wait before failed items are tried again. */
 const RECOVERY_ROUND_MS = 25 * 3_600_000;
 const RECOVERY_ROUND_COUNT = 2;
-const UNLIMITED_BYTE_COUNT = 1e12;
 
 /** One run of a scenario: real apps and databases on simulated devices, in virtual time. */
 export class Simulation {
@@ -86,12 +85,14 @@ export class Simulation {
   }
 
   private async runSteps(invariants: StepInvariants): Promise<void> {
-    for (const [index, { deviceIndex, action, durationMs }] of this.scenario.steps.entries()) {
-      const actions = this.devices
-        .filter(
-          (device) => deviceIndex === null || device === selectElement(this.devices, deviceIndex),
-        )
-        .map((device) => this.performAction(device, action, `Step ${index} on ${device.name}`));
+    for (const [index, step] of this.scenario.steps.entries()) {
+      const { deviceIndex, fault, action, durationMs } = step;
+      const actingDevices =
+        deviceIndex === null ? this.devices : [this.devices[deviceIndex % this.devices.length]];
+      if (fault) for (const { faults } of actingDevices) faults.addFault(fault);
+      const actions = actingDevices.map((device) =>
+        this.performAction(device, action, `Step ${index} on ${device.name}`),
+      );
       await this.loop.runUntilSettled(Promise.all(actions));
       await this.loop.runFor(durationMs);
       for (const device of this.devices) {
@@ -106,7 +107,7 @@ export class Simulation {
     action: Action,
     uniqueName: string,
   ): Promise<unknown> {
-    const { faults, phoneLibrary, services } = device;
+    const { phoneLibrary } = device;
     const asset = selectElement(
       phoneLibrary.listAssets(),
       'itemIndex' in action ? action.itemIndex : 0,
@@ -120,18 +121,6 @@ export class Simulation {
       case 'removePhoto':
         if (asset) this.editLog.markAssetRemoved(asset);
         return asset && phoneLibrary.removeAsset(asset);
-      case 'setConnection':
-        return services.networkMonitor.setConnectionType(action.connectionType);
-      case 'killProcess':
-        return faults.kills.push({ ...action });
-      case 'failRequest':
-        return faults.requestFaults.push({ ...action });
-      case 'expireTokens':
-        return this.environment.server.expireAccessTokens();
-      case 'fillDisk':
-        return this.fillDisk(device, action);
-      case 'setClock':
-        return (device.clock.skewMs = action.skewMs);
       default:
         return device.useApp((app) =>
           new SimulatedUser(device, app, this.editLog).performAction(action, uniqueName),
@@ -139,23 +128,9 @@ export class Simulation {
     }
   }
 
-  private fillDisk({ faults, services }: SimulatedDevice, action: ActionOf<'fillDisk'>): void {
-    const { fileStore } = services;
-    fileStore.capacityByteCount = fileStore.usedByteCount + action.freeByteCount;
-    faults.remainingCommitCount = action.remainingCommitCount ?? Infinity;
-    this.loop.schedule(action.durationMs, () => {
-      fileStore.capacityByteCount = UNLIMITED_BYTE_COUNT;
-      faults.remainingCommitCount = Infinity;
-    });
-  }
-
   /** Ends the faults. The users only open the app once a day, and sign in when it asks. */
   private async recoverDevices(): Promise<void> {
-    for (const { faults, services } of this.devices) {
-      faults.clearFaults();
-      services.fileStore.capacityByteCount = UNLIMITED_BYTE_COUNT;
-      services.networkMonitor.setConnectionType('wifi');
-    }
+    for (const { faults } of this.devices) faults.clearFaults();
     for (let round = 0; round < RECOVERY_ROUND_COUNT; round += 1) await this.runRecoveryRound();
     // An asset is kept while an unanswered push can still land, which the next commit rules out.
     await this.createAlbum('Last album');

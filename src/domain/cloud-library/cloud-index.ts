@@ -19,7 +19,7 @@ import {
   type AlbumsFile,
   type Manifest,
 } from './index-files';
-import type { ManifestEntry } from './manifest-entry';
+import { isManifestEntry, type ManifestEntry } from './manifest-entry';
 
 const positionSchema = v.object({
   /** The commit that the stored index files come from. */
@@ -122,6 +122,11 @@ export class CloudIndex {
   /** Records that failed validation. They are preserved in the repository, and not shown. */
   getInvalidRecordCount(): number {
     return this.position.invalidManifestRecordCount + this.position.invalidSegmentRecordCount;
+  }
+
+  /** For an element of the manifest's `entries`. Validates it only if some element is invalid. */
+  isValidManifestRecord(record: unknown): record is ManifestEntry {
+    return this.position.invalidManifestRecordCount === 0 || isManifestEntry(record);
   }
 
   /** By item hash. Deleted records are included. */

@@ -69,7 +69,13 @@ export class CloudLibrary {
     this.albumWriter = new AlbumWriter(database, clock, index, pendingEdits);
     this.recordWriter = new RecordWriter(database, clock, index, pendingEdits);
     const { albumWriter, recordWriter, lockIndex } = this;
-    this.indexUpdater = new IndexUpdater({ ...parts, cryptography, albumWriter, recordWriter });
+    this.indexUpdater = new IndexUpdater({
+      ...parts,
+      clock,
+      cryptography,
+      albumWriter,
+      recordWriter,
+    });
     this.commitWriter = new CommitWriter({ ...parts, indexUpdater: this.indexUpdater, lockIndex });
   }
 

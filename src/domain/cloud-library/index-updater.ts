@@ -2,6 +2,7 @@ import type { LocalDatabase } from '../../database/local-database';
 import type { RepositoryAccess } from '../account/repository-access';
 import { RepositoryUnavailableError } from '../failure';
 import { throwIfAborted } from '../ports/abort-error';
+import type { Clock } from '../ports/clock';
 import type { Cryptography } from '../ports/cryptography';
 import { splitIntoChunks } from '../split-into-chunks';
 import type { AlbumWriter } from './album-writer';
@@ -18,9 +19,13 @@ import {
   type AlbumsFile,
   type Manifest,
 } from './index-files';
-import { isManifestEntry } from './manifest-entry';
 import { parseSegment, SEGMENTS_PER_REQUEST, type Segment } from './parse-segment';
-import { listEditedAlbumIds, type PendingEdits } from './pending-edits';
+import {
+  listEditedAlbumIds,
+  listEditedHashes,
+  type PendingEdit,
+  type PendingEdits,
+} from './pending-edits';
 import type { RecordWriter } from './record-writer';
 
 /** The index files of one commit. `albumsFile` is absent when it equals the stored one. */
@@ -34,6 +39,7 @@ export interface HeadFiles {
 export interface IndexUpdaterOptions {
   access: RepositoryAccess;
   albumWriter: AlbumWriter;
+  clock: Clock;
   cryptography: Cryptography;
   database: LocalDatabase;
   index: CloudIndex;
@@ -67,7 +73,7 @@ export class IndexUpdater {
   }
 
   async readIndexFiles(headId: string): Promise<void> {
-    const { access, index } = this.options;
+    const { access, clock, index } = this.options;
     const position = index.getPosition();
     if (position.headId === headId && position.isApplied) return;
     const headFiles = await access.read(async (client): Promise<HeadFiles> => {
@@ -82,11 +88,13 @@ export class IndexUpdater {
       const albumsFile = parseIndexFile(albumsFileSchema, files, ALBUMS_PATH);
       return { headId, manifest, albumsFile, albumsBlobId };
     });
+    // Parsing a large `albums.json` and saving it each take most of a task.
+    await clock.yieldToEventLoop();
     await this.applyHeadFiles(headFiles);
   }
 
   async applyHeadFiles({ headId, manifest, albumsFile, albumsBlobId }: HeadFiles): Promise<void> {
-    const { albumWriter, index, pendingEdits, recordWriter } = this.options;
+    const { albumWriter, index, recordWriter } = this.options;
     const deviceId = await this.options.getDeviceId();
     const hasLostSegment = index
       .getManifest()
@@ -108,7 +116,7 @@ export class IndexUpdater {
       { manifest, albumsFile },
     );
 
-    const appliedEdits = await pendingEdits.deleteEdits(manifest.lastEditNumbers[deviceId] ?? 0);
+    const appliedEdits = await this.deleteAppliedEdits(manifest.lastEditNumbers[deviceId] ?? 0);
     const invalidManifestRecordCount = await recordWriter.saveRecords(manifest.entries, {
       segmentIndex: manifest.segments.length,
       isInSegment: false,
@@ -133,6 +141,17 @@ export class IndexUpdater {
   async clearIndex(): Promise<void> {
     await this.clearRecords(EMPTY_ALBUMS_FILE);
     await this.options.albumWriter.updateAllAlbums();
+  }
+
+  /**
+   * First shows the edits once more, in case that write failed when they were made. Edits that
+   * cancel each other change no record, so nothing else would correct their cloud items.
+   */
+  private async deleteAppliedEdits(lastEditNumber: number): Promise<PendingEdit[]> {
+    const { pendingEdits, recordWriter } = this.options;
+    const edits = pendingEdits.listEdits().filter(({ editNumber }) => editNumber <= lastEditNumber);
+    await recordWriter.updateCloudItems(listEditedHashes(edits));
+    return pendingEdits.deleteEdits(lastEditNumber);
   }
 
   private clearRecords(albumsFile?: AlbumsFile): Promise<void> {
@@ -172,10 +191,7 @@ export class IndexUpdater {
       'select id from manifest_records where is_in_segment = 0',
     );
     const { entries } = index.getManifest();
-    const validEntries =
-      index.getPosition().invalidManifestRecordCount === 0
-        ? (entries as { hash: string }[])
-        : entries.filter(isManifestEntry);
+    const validEntries = entries.filter((record) => index.isValidManifestRecord(record));
     const hashes = new Set(validEntries.map(({ hash }) => hash));
     return rows.some(({ id }) => !hashes.has(id));
   }

@@ -5,7 +5,6 @@ import {
   createUpsertStatement,
   JSON_LIST,
 } from '../../database/sql-statement';
-import type { WaitingEditRow } from '../../database/tables/waiting-edits';
 import type { AppContext } from '../app-context';
 import { createId } from '../create-id';
 import type { ItemId } from '../library/library-item';
@@ -15,6 +14,12 @@ import { MAX_ALBUM_NAME_LENGTH } from './index-files';
 import { listStoredFiles, type ManifestEntry } from './manifest-entry';
 import { parseAlbumName } from './parse-album-name';
 import { resolveEditTargets } from './resolve-edit-targets';
+import {
+  listRecordEdits,
+  listStoredItemEdits,
+  toWaitingEditRow,
+  type WaitingEditGroup,
+} from './waiting-edits';
 
 export interface EditResult {
   /** Items that are backed up first, and get the edit afterwards. */
@@ -25,11 +30,6 @@ function requireAlbumName(text: string): string {
   const name = parseAlbumName(text);
   if (name !== null) return name;
   throw new RangeError(`An album name must have 1 to ${MAX_ALBUM_NAME_LENGTH} characters`);
-}
-
-/** `albumId` is null for a favourite. */
-function toWaitingEditRow(assetId: string, albumId: string | null): WaitingEditRow {
-  return { id: `${assetId}:${albumId ?? ''}`, asset_id: assetId, album_id: albumId };
 }
 
 /** The user's edits. Each is saved, and visible in queries, when its promise resolves. */
@@ -128,24 +128,16 @@ export class LibraryEditor {
 
   /** Turns each waiting edit whose item is now backed up into a pending edit. */
   promoteWaitingEdits(): Promise<void> {
-    const { database } = this.context;
-    return this.runExclusively(async () => {
-      const groups = await database.selectRows<{
-        album_id: string | null;
-        ids: string;
-        hashes: string;
-      }>(
-        `select album_id, json_group_array(edit.id) as ids,
-                json_group_array(distinct item_hash) as hashes
-         from waiting_edits edit cross join phone_items phone on phone.id = edit.asset_id
-         where phone.cloud_state = 'stored' group by album_id`,
-      );
-      for (const group of groups) {
-        await this.includeHashes(group.album_id, JSON.parse(group.hashes) as string[]);
-        const ids = JSON.parse(group.ids) as string[];
-        await database.executeStatements([createDeleteStatement('waiting_edits', ids)]);
-      }
-    });
+    return this.runExclusively(async () =>
+      this.promoteEditGroups(await listStoredItemEdits(this.context.database)),
+    );
+  }
+
+  private async promoteEditGroups(groups: WaitingEditGroup[]): Promise<void> {
+    for (const { albumId, hashes, ids } of groups) {
+      await this.includeHashes(albumId, hashes);
+      await this.context.database.executeStatements([createDeleteStatement('waiting_edits', ids)]);
+    }
   }
 
   /** Adds the items to an album, or to the favourites when `albumId` is null. */
@@ -207,8 +199,16 @@ export class LibraryEditor {
   ): Promise<void> {
     const { cloudLibrary, database } = this.context;
     return this.runExclusively(async () => {
-      const { hashes } = await resolveEditTargets(database, itemIds);
+      const { hashes, assetIds } = await resolveEditTargets(database, itemIds);
       if (hashes.length === 0) return;
+      // An earlier edit that still waits for an upload would undo this one when the upload ends.
+      if (type === 'trash') await this.promoteEditGroups(await listRecordEdits(database, hashes));
+      if (type === 'deleteItems') {
+        await database.executeStatements([
+          createDeleteStatement('waiting_edits', assetIds, 'asset_id'),
+          createDeleteStatement('upload_jobs', assetIds),
+        ]);
+      }
       await cloudLibrary.addEdit({ type, hashes, at: this.createTimestamp() });
     });
   }

@@ -74,10 +74,11 @@ export class PendingEdits {
     return this.runExclusively(async () => {
       const deletedEdits = this.edits.filter(({ editNumber }) => editNumber <= lastEditNumber);
       if (deletedEdits.length === 0) return [];
-      this.edits = this.edits.slice(deletedEdits.length);
       await this.database.saveModels(() =>
         deletedEdits.map(({ model }) => model.prepareDestroyPermanently()),
       );
+      // Only now: a row that outlived its element here would be committed again after a launch.
+      this.edits = this.edits.slice(deletedEdits.length);
       return deletedEdits;
     });
   }

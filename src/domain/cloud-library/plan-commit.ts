@@ -16,7 +16,7 @@ import {
   type Manifest,
 } from './index-files';
 import { LibraryDraft } from './library-draft';
-import { isManifestEntry, type ManifestEntry } from './manifest-entry';
+import type { ManifestEntry } from './manifest-entry';
 import type { Segment } from './parse-segment';
 import type { PendingEdit } from './pending-edits';
 import { replayEdits } from './replay-edits';
@@ -51,11 +51,11 @@ function createFileWrite(path: string, bytes: Uint8Array): FileChange {
 }
 
 /** Invalid records are preserved. */
-function replaceRecords(records: unknown[], entries: ManifestEntry[]): unknown[] {
+function replaceRecords(index: CloudIndex, entries: ManifestEntry[]): unknown[] {
   const hashes = new Set<unknown>(entries.map(({ hash }) => hash));
   const isReplaced = (record: unknown): boolean =>
-    hashes.has((record as ManifestEntry | null)?.hash) && isManifestEntry(record);
-  return [...records.filter((record) => !isReplaced(record)), ...entries];
+    hashes.has((record as ManifestEntry | null)?.hash) && index.isValidManifestRecord(record);
+  return [...index.getManifest().entries.filter((record) => !isReplaced(record)), ...entries];
 }
 
 function createDraft({ services, limits, index, client, headId }: CommitPlanInput): LibraryDraft {
@@ -74,7 +74,13 @@ export async function planCommit(input: CommitPlanInput): Promise<CommitPlan | n
   const draft = createDraft(input);
   const confirmedAlbumsFile = await index.loadAlbumsFile();
   const editList = edits.map(({ edit }) => edit);
-  const albums = await replayEdits(database, draft, confirmedAlbumsFile.albums, editList);
+  const albums = await replayEdits(
+    database,
+    services.clock,
+    draft,
+    confirmedAlbumsFile.albums,
+    editList,
+  );
   await input.applyChange(draft);
 
   const changedEntries = draft.listEntryChanges().map(({ entry }) => entry);
@@ -89,7 +95,7 @@ export async function planCommit(input: CommitPlanInput): Promise<CommitPlan | n
 
   // The last chunk stays in `manifest.json`, so a new phone finds items in its first read.
   const confirmedManifest = index.getManifest();
-  const records = replaceRecords(confirmedManifest.entries, changedEntries);
+  const records = replaceRecords(index, changedEntries);
   const recordChunks = splitIntoChunks(records, limits.maxRecordsPerSegment);
   const manifest: Manifest = {
     ...confirmedManifest,
@@ -113,7 +119,10 @@ export async function planCommit(input: CommitPlanInput): Promise<CommitPlan | n
 
   const albumsFile =
     albums === confirmedAlbumsFile.albums ? undefined : { ...confirmedAlbumsFile, albums };
-  if (albumsFile) changes.push(createFileWrite(ALBUMS_PATH, encodeIndexFile(albumsFile)));
+  if (albumsFile) {
+    await services.clock.yieldToEventLoop();
+    changes.push(createFileWrite(ALBUMS_PATH, encodeIndexFile(albumsFile)));
+  }
 
   const releasedAssetIds = obsoleteFiles.assetIds;
   return { parentId: input.headId, changes, manifest, albumsFile, newSegments, releasedAssetIds };

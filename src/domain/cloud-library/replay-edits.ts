@@ -1,4 +1,5 @@
 import type { LocalDatabase } from '../../database/local-database';
+import type { Clock } from '../ports/clock';
 import { splitIntoChunks } from '../split-into-chunks';
 import { applyAlbumEdit } from './apply-album-edit';
 import { applyItemEdit } from './apply-item-edit';
@@ -40,6 +41,7 @@ async function replayAlbumEdit(
  */
 export async function replayEdits(
   database: LocalDatabase,
+  clock: Clock,
   draft: LibraryDraft,
   albumRecords: unknown[],
   edits: Edit[],
@@ -53,6 +55,7 @@ export async function replayEdits(
     const hashes = await replayItemEdit(draft, edit);
     if (hashes.length === 0) continue;
     for (const { id: albumId } of records.filter(isAlbum)) {
+      await clock.yieldToEventLoop();
       const removal: AlbumEdit = { type: 'removeFromAlbum', albumId, hashes, at: edit.at };
       records = await replayAlbumEdit(database, records, removal);
     }

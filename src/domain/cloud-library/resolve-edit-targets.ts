@@ -8,6 +8,7 @@ export interface EditTargets {
   hashes: string[];
   /** The records of the cloud items, and of the phone items that are backed up. */
   storedHashes: string[];
+  /** The phone items, and every other phone copy of the records. */
   assetIds: string[];
   unstoredAssetIds: string[];
 }
@@ -24,10 +25,15 @@ export async function resolveEditTargets(
   const listHashes = (phoneRows: typeof rows): string[] => [
     ...new Set([...cloudHashes, ...phoneRows.flatMap((row) => row.item_hash ?? [])]),
   ];
+  const hashes = listHashes(rows);
+  const copies = await database.selectRows<{ id: string }>(
+    `select id from phone_items where item_hash in ${JSON_LIST}`,
+    [JSON.stringify(hashes)],
+  );
   return {
-    hashes: listHashes(rows),
+    hashes,
     storedHashes: listHashes(rows.filter((row) => row.cloud_state === 'stored')),
-    assetIds,
+    assetIds: [...new Set([...assetIds, ...copies.map(({ id }) => id)])],
     unstoredAssetIds: rows.filter((row) => row.cloud_state !== 'stored').map((row) => row.id),
   };
 }
