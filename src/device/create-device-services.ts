@@ -2,7 +2,6 @@ import { Platform } from 'react-native';
 
 import type { HttpTransport } from '../domain/ports/http-transport';
 import type { Services } from '../domain/ports/services';
-import { SystemClock } from '../domain/system-clock';
 import { ExpoFileStore } from './files/expo-file-store';
 import { AndroidMediaLibrary } from './media/android-media-library';
 import { ExpoImageProcessor } from './media/expo-image-processor';
@@ -10,6 +9,7 @@ import { IosMediaLibrary } from './media/ios-media-library';
 import { ExpoHttpTransport } from './network/expo-http-transport';
 import { NetInfoNetworkMonitor } from './network/net-info-network-monitor';
 import { openExpoSqlConnection } from './open-expo-sql-connection';
+import { DeviceClock } from './system/device-clock';
 import { ExpoAppLifecycle } from './system/expo-app-lifecycle';
 import { ExpoBackgroundScheduler } from './system/expo-background-scheduler';
 import { ExpoCryptography } from './system/expo-cryptography';
@@ -22,7 +22,7 @@ export interface DeviceServices extends Omit<Services, 'codeHost'> {
 }
 
 export function createDeviceServices(): DeviceServices {
-  const clock = new SystemClock();
+  const clock = new DeviceClock();
   const fileStore = new ExpoFileStore(clock);
   return {
     appLifecycle: new ExpoAppLifecycle(),
