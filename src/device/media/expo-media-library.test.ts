@@ -47,12 +47,45 @@ test('requests no access to audio', async () => {
   expect(MediaLibrary.requestPermissions).toHaveBeenLastCalledWith(false, ['photo', 'video']);
 });
 
-test('removes a listener that unsubscribes', () => {
-  const unsubscribe = library.subscribe(jest.fn());
+describe('subscribe', () => {
+  async function createLibrary(status: string): Promise<AndroidMediaLibrary> {
+    MediaLibrary.getPermissions.mockResolvedValue({ status });
+    const newLibrary = new AndroidMediaLibrary(clock);
+    await newLibrary.getPermission();
+    return newLibrary;
+  }
 
-  unsubscribe();
+  test.each([
+    ['undetermined', 0],
+    ['denied', 0],
+    ['granted', 1],
+  ])('with status %s, adds %d native listeners', async (status, expectedCount) => {
+    const newLibrary = await createLibrary(status);
 
-  expect(nativeLibrary.listeners.size).toBe(0);
+    newLibrary.subscribe(jest.fn());
+
+    expect(nativeLibrary.listeners.size).toBe(expectedCount);
+  });
+
+  test('reports changes to an earlier listener once permission is granted', async () => {
+    const newLibrary = await createLibrary('undetermined');
+    const listener = jest.fn();
+    newLibrary.subscribe(listener);
+    MediaLibrary.requestPermissions.mockResolvedValue({ status: 'granted' });
+
+    await newLibrary.requestPermission();
+    nativeLibrary.listeners.forEach((nativeListener) => nativeListener());
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('removes a listener that unsubscribes', async () => {
+    const unsubscribe = (await createLibrary('granted')).subscribe(jest.fn());
+
+    unsubscribe();
+
+    expect(nativeLibrary.listeners.size).toBe(0);
+  });
 });
 
 describe('listAssets', () => {

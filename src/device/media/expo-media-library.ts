@@ -45,6 +45,10 @@ function encodeFileName(fileName: string): string {
 export abstract class ExpoMediaLibrary implements MediaLibrary {
   /** Gives each concurrent `saveAsset` call its own directory. */
   private saveCount = 0;
+  private readonly listeners = new Set<() => void>();
+  /** As of the last `getPermission` or `requestPermission`. */
+  private isReadable = false;
+  private nativeSubscription: { remove(): void } | null = null;
 
   constructor(private readonly clock: Clock) {}
 
@@ -55,12 +59,14 @@ export abstract class ExpoMediaLibrary implements MediaLibrary {
   abstract getVideoUri(assetId: string): Promise<string>;
 
   async getPermission(): Promise<MediaPermission> {
-    return toMediaPermission(await NativeMediaLibrary.getPermissions(false, GRANULAR_PERMISSIONS));
+    return this.applyPermission(
+      await NativeMediaLibrary.getPermissions(false, GRANULAR_PERMISSIONS),
+    );
   }
 
   /** On Android the module adds `ACCESS_MEDIA_LOCATION`, because `app.json` declares it. */
   async requestPermission(): Promise<MediaPermission> {
-    return toMediaPermission(
+    return this.applyPermission(
       await NativeMediaLibrary.requestPermissions(false, GRANULAR_PERMISSIONS),
     );
   }
@@ -108,8 +114,12 @@ export abstract class ExpoMediaLibrary implements MediaLibrary {
   }
 
   subscribe(listener: () => void): () => void {
-    const subscription = NativeMediaLibrary.addListener(() => listener());
-    return () => subscription.remove();
+    this.listeners.add(listener);
+    this.updateNativeSubscription();
+    return () => {
+      this.listeners.delete(listener);
+      this.updateNativeSubscription();
+    };
   }
 
   /** Neither platform accepts `takenAtMs`. Both take the asset's name from the file's own. */
@@ -130,5 +140,27 @@ export abstract class ExpoMediaLibrary implements MediaLibrary {
   /** expo-image loads `ph://` and `content://` ids directly. */
   getImageUri(assetId: string): string {
     return assetId;
+  }
+
+  private applyPermission(response: PermissionResponse): MediaPermission {
+    const permission = toMediaPermission(response);
+    this.isReadable = permission === 'granted' || permission === 'limited';
+    this.updateNativeSubscription();
+    return permission;
+  }
+
+  /**
+   * The native observer queries the library. Without permission, that shows the system's prompt
+   * on iOS, and can throw an uncaught exception on Android.
+   */
+  private updateNativeSubscription(): void {
+    if (this.isReadable && this.listeners.size > 0) {
+      this.nativeSubscription ??= NativeMediaLibrary.addListener(() => {
+        for (const listener of this.listeners) listener();
+      });
+    } else {
+      this.nativeSubscription?.remove();
+      this.nativeSubscription = null;
+    }
   }
 }

@@ -60,7 +60,10 @@ export interface MediaLibrary {
   listAssets(query?: AssetQuery): Promise<PhoneAsset[]>;
   /** Returns null when the permission does not allow listing albums. */
   listAlbums(): Promise<PhoneAlbum[] | null>;
-  /** Calls `listener` when the library may have changed. Returns a function that unsubscribes. */
+  /**
+   * Calls `listener` when the library may have changed, once `getPermission` or `requestPermission`
+   * has reported access. Returns a function that unsubscribes.
+   */
   subscribe(listener: () => void): () => void;
 
   /** Copies the unedited bytes. Can download from iCloud, with no progress or cancellation. */
