@@ -5,7 +5,7 @@ import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
-const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules'];
+const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugins'];
 
 /** The app's manifest and those of its linked npm packages. Gradle's Maven libraries can add more. */
 const EXPECTED_ANDROID_PERMISSIONS = [
@@ -62,8 +62,10 @@ function checkAndroidProject(projectDirectory) {
 function checkIosProject(projectDirectory) {
   const [infoPlistPath] = globSync(join(projectDirectory, 'ios/*/Info.plist'));
   const usageDescriptions = readFileSync(infoPlistPath, 'utf8').match(/\w+UsageDescription/g);
+  const [appDelegatePath] = globSync(join(projectDirectory, 'ios/*/AppDelegate.swift'));
 
   assert.deepEqual(usageDescriptions.sort(), EXPECTED_IOS_USAGE_DESCRIPTIONS);
+  assert.match(readFileSync(appDelegatePath, 'utf8'), /initializeReactHost/);
   console.log(`ios: ${EXPECTED_IOS_USAGE_DESCRIPTIONS.join(', ')}`);
 }
 
