@@ -7,8 +7,6 @@ import type { Services } from './domain/ports/services';
 import { AppRoot } from './screens/shell/app-root';
 import { createAppOpener } from './screens/shell/create-app-opener';
 
-const routeContext = require.context('./app', true, /\.tsx$/);
-
 /**
  * Registers the interface and the background task, which share one app. Call it while the entry
  * module loads: the system can run the task without ever mounting the interface.
@@ -24,7 +22,7 @@ export function registerApp(services: Services): void {
   function Root(): ReactElement {
     return (
       <AppRoot openApp={openApp}>
-        <ExpoRoot context={routeContext} />
+        <ExpoRoot context={require.context('./app', true, /\.tsx$/)} />
       </AppRoot>
     );
   }
