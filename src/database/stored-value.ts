@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { LocalDatabase } from './local-database';
-import { createUpsertStatement, type SqlStatement } from './sql-statement';
+import type { SqlStatement } from './sql-statement';
 import type { StoredValueRow } from './tables/stored-values';
 
 /** One JSON value in the database, such as the settings. */
@@ -26,6 +26,12 @@ export class StoredValue<Value> {
 
   /** For a write that must share a transaction with others. */
   createWriteStatement(value: Value): SqlStatement {
-    return createUpsertStatement('stored_values', [{ id: this.key, json: JSON.stringify(value) }]);
+    // `createUpsertStatement` would encode the JSON a second time, and a value can be megabytes.
+    return {
+      table: 'stored_values',
+      sql: `insert into stored_values (id, json) values (?, ?)
+            on conflict (id) do update set json = excluded.json where json is not excluded.json`,
+      parameters: [this.key, JSON.stringify(value)],
+    };
   }
 }
