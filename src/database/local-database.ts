@@ -65,15 +65,16 @@ export class LocalDatabase {
     return () => this.listeners.delete(listener);
   }
 
+  /** Empties every table in one transaction. */
   async deleteAllRows(): Promise<void> {
     const models = [
       ...(await this.pendingEdits.query().fetch()),
       ...(await this.albums.query().fetch()),
     ];
+    const tables = Object.keys({ ...MODEL_TABLES, ...SQL_TABLES }) as TableName[];
+    await this.executeStatements(tables.map(createClearStatement));
+    // Their rows are gone. This removes the models from WatermelonDB's cache.
     await this.saveModels(() => models.map((model) => model.prepareDestroyPermanently()));
-    await this.executeStatements(
-      (Object.keys(SQL_TABLES) as TableName[]).map(createClearStatement),
-    );
   }
 
   close(): Promise<void> {
