@@ -29,7 +29,11 @@ export function describeGitCommit({ context, repository }: RepositoryCall, commi
 
 async function getTree(call: RepositoryCall): Promise<Reply> {
   const { context, request, repository, git } = call;
-  const treeId = await git.resolveRevision(request.getParameter('revision'), 'tree');
+  const revision = request.getParameter('revision');
+  const treeId = await git.resolveRevision(revision, 'tree');
+  if (!treeId && /^[0-9a-f]{40}$/.test(revision) && (await git.getHeadId()) !== null) {
+    throw createRestError(422, 'Invalid object requested. SHA must identify a commit or a tree.');
+  }
   if (!treeId) throw await createMissingRevisionError(call);
 
   // Any value of `recursive`, even "false", turns recursion on.

@@ -23,6 +23,9 @@ const REJECTION_PATTERNS: [RejectionReason, RegExp][] = [
   ['tooLarge', /GH001|exceeds maximum allowed size|"field":\s*"size"/],
 ];
 
+/** The trees endpoint answers an unknown object id with 422 and this text, not with 404. */
+const UNKNOWN_OBJECT_PATTERN = /Invalid object requested/;
+
 const REJECTION_REASONS_BY_STATUS: Record<number, RejectionReason> = {
   413: 'tooLarge',
   451: 'blocked',
@@ -67,6 +70,7 @@ export function classifyResponse(
   if (status < 400) return new CodeHostError('invalidResponse', summary);
   const kind = ERROR_KINDS_BY_STATUS[status];
   if (kind) return new CodeHostError(kind, summary);
+  if (UNKNOWN_OBJECT_PATTERN.test(text)) return new CodeHostError('notFound', summary);
   return createRejectionError(summary, text, REJECTION_REASONS_BY_STATUS[status]);
 }
 
