@@ -55,9 +55,8 @@ function CloudHeader(): ReactElement {
     ? `${formatCount(totals.itemCount)} · ${formatBytes(totals.byteCount)}`
     : undefined;
   return (
-    <TabHeader title="Cloud" caption={caption}>
+    <TabHeader title="Cloud" caption={caption} trailingButton={<SearchButton />}>
       <OfflineChip />
-      <SearchButton />
     </TabHeader>
   );
 }

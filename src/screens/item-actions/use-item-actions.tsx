@@ -59,7 +59,7 @@ export function useItemActions(onComplete?: () => void): ItemActions {
     const isFavourite = !(await browser.areAllFavourites(itemIds));
     const { waitingItemCount } = await editor.setFavourite(itemIds, isFavourite);
     if (isFavourite && waitingItemCount > 0) {
-      showToast(`${formatCount(waitingItemCount)} will appear in Favourites once backed up`);
+      showToast(`Added to Favourites. ${formatCount(waitingItemCount)} queued for backup.`);
     }
   }
 

@@ -25,6 +25,8 @@ interface MediaGridProps {
   selection: Selection;
   /** Scrolls with the grid, and stays above `emptyState`. */
   header?: ReactElement;
+  /** Keeps the placeholder, so that a late `header` does not push the first tiles down. */
+  isHeaderLoading?: boolean;
   emptyState: ReactNode;
   errorTitle: string;
   shouldShowBackupState?: boolean;
@@ -43,6 +45,7 @@ export function MediaGrid({
   collection,
   selection,
   header,
+  isHeaderLoading = false,
   emptyState,
   errorTitle,
   shouldShowBackupState = false,
@@ -91,13 +94,14 @@ export function MediaGrid({
   if (dayCountsQuery.isLoadingError) {
     return <LoadErrorState title={errorTitle} onRetry={dayCountsQuery.refetch} />;
   }
-  if (!dayCounts)
+  if (!dayCounts || isHeaderLoading) {
     return (
       <>
         {header}
-        <GridPlaceholder />
+        <GridPlaceholder />{' '}
       </>
     );
+  }
   if (layout.itemCount === 0) {
     return (
       <RefreshableView testID="media-grid" refreshControl={refreshControl}>

@@ -15,7 +15,7 @@ import type { Selection } from './selection';
 import { TileOverlays } from './tile-overlays';
 import { useIsSelecting } from './use-selection';
 
-export const LONG_PRESS_DELAY_MS = 350;
+export const LONG_PRESS_DELAY_MS = 300;
 
 const SELECT_ACTIONS = [{ name: 'select', label: 'Select' }];
 

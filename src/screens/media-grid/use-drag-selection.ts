@@ -11,6 +11,8 @@ import { LONG_PRESS_DELAY_MS } from './media-tile';
 import { querySelectableIds } from './query-selectable-ids';
 import { useLatestTask } from './use-latest-task';
 
+/** The tile's own long press comes first, so that lifting the finger is never taken for a tap. */
+const DRAG_DELAY_MS = LONG_PRESS_DELAY_MS + 100;
 const AUTO_SCROLL_EDGE_HEIGHT = 72;
 const AUTO_SCROLL_INTERVAL_MS = 16;
 const MAX_AUTO_SCROLL_STEP = 24;
@@ -77,7 +79,7 @@ export function useDragSelection(grid: GridContext, viewport: GridViewport): Pan
     runOnJS: true,
     enabled: grid.selection.mode !== 'never',
     maxPointers: 1,
-    activateAfterLongPress: LONG_PRESS_DELAY_MS,
+    activateAfterLongPress: DRAG_DELAY_MS,
     onActivate: ({ x, y }) => {
       const point = { x, y };
       const target = viewport.findItemAt(point);

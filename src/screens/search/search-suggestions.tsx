@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
   years: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    rowGap: spacing.xs,
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },

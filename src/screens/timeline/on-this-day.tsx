@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Memory } from '../../domain/library/library-browser';
 import { AppText } from '../../ui/app-text';
-import { getToday } from '../../ui/format/dates';
 import { formatCount } from '../../ui/format/numbers';
 import { spacing } from '../../ui/theme/tokens';
 import { CardRow, type Card } from '../media-grid/card-row';
 import { openViewer } from '../media-grid/viewer-link';
-import { useApp } from '../shell/use-app';
-import { useLibrary } from '../shell/use-library';
-import { useLiveQuery } from '../shell/use-live-query';
 
 /** A card for today's date in each earlier year that has items. */
-export function OnThisDay(): ReactElement | null {
-  const today = getToday(useApp().services.clock);
-  const memories = useLiveQuery(useLibrary().browser.queryMemories(today)).data ?? [];
+export function OnThisDay({ memories }: { memories: Memory[] }): ReactElement | null {
   const cards = memories.flatMap(({ day, yearsAgo, itemCount, cover }): Card[] =>
     cover
       ? [

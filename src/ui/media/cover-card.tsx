@@ -8,7 +8,13 @@ import { useTheme } from '../theme/theme';
 import { radii, spacing } from '../theme/tokens';
 
 const MIN_CARD_HEIGHT = 152;
-const SCRIM_OPACITY = 0.6;
+/** Dark enough for white text on a white photo where the text starts. */
+const SCRIM_STOPS = [
+  { offset: 0, opacity: 0 },
+  { offset: 0.2, opacity: 0.14 },
+  { offset: 0.55, opacity: 0.56 },
+  { offset: 1, opacity: 0.74 },
+];
 
 interface CoverCardProps {
   title: string;
@@ -57,8 +63,14 @@ function FadingScrim(): ReactElement {
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.mediaBackground} stopOpacity={0} />
-            <Stop offset="0.55" stopColor={colors.mediaBackground} stopOpacity={SCRIM_OPACITY} />
+            {SCRIM_STOPS.map(({ offset, opacity }) => (
+              <Stop
+                key={offset}
+                offset={offset}
+                stopColor={colors.mediaBackground}
+                stopOpacity={opacity}
+              />
+            ))}
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
