@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { AccessibilityInfo } from 'react-native';
 
 import { AUTO_HIDE_DELAY_MS } from '../../../src/screens/viewer/controls/use-controls-visibility';
@@ -8,6 +7,7 @@ import { MAX_STREAM_ATTEMPT_COUNT } from '../../../src/screens/viewer/playback/p
 import { createFakeVideo } from '../../fakes/create-fake-video';
 import type { TestApp } from '../../support/launch-app';
 import { pressControl, waitUntilSettled } from '../render-with-services';
+import { advancePlayback, emitStatus, failAttempts, getPlayer } from './player-driver';
 import {
   createPhotoOfDay,
   openItem,
@@ -23,37 +23,6 @@ const PHONE = { type: 'phone' } as const;
 const CLOUD = { type: 'cloud' } as const;
 const VIDEO_BYTES = Uint8Array.from(createFakeVideo({ durationMs: 60_000 }));
 const VIDEO = { fileName: 'clip.mov', bytes: VIDEO_BYTES, durationSec: 60 };
-
-/** expo-video's own mock of the native player. It keeps state, but emits no status or time. */
-type MockPlayer = VideoPlayer & { source: { uri: string } };
-
-let play: jest.SpyInstance;
-
-beforeEach(() => {
-  play = jest.spyOn(Object.getPrototypeOf(createVideoPlayer(null)), 'play');
-});
-
-afterEach(() => jest.restoreAllMocks());
-
-function getPlayer(): MockPlayer {
-  return play.mock.contexts.at(-1);
-}
-
-async function emitStatus(app: TestApp, status: VideoPlayerStatus): Promise<void> {
-  await waitUntilSettled(app, () =>
-    Object.assign(getPlayer(), { status }).emit('statusChange', { status }),
-  );
-}
-
-async function advancePlayback(currentTime: number): Promise<void> {
-  await act(() =>
-    Object.assign(getPlayer(), { currentTime }).emit('timeUpdate', { currentTime } as never),
-  );
-}
-
-async function failAttempts(app: TestApp, attemptCount: number): Promise<void> {
-  for (let attempt = 0; attempt < attemptCount; attempt += 1) await emitStatus(app, 'error');
-}
 
 async function startCloudVideo(): Promise<TestApp> {
   const app = await renderCloudLibrary([VIDEO, createPhotoOfDay(1)]);
