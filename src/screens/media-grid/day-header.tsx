@@ -61,7 +61,7 @@ function SelectDayButton({
   const { browser } = useLibrary();
   const { selection } = grid;
   const isLargeText = useIsLargeText();
-  const dayWindow = { day: block.day, offset: 0, limit: block.dayItemCount };
+  const dayWindow = { day: block.day, offset: 0, limit: block.dayItemCount, isWithinDay: true };
   const dayIds = useLiveQuery(querySelectableIds(browser, grid, dayWindow)).data ?? [];
   const isSelected = useStore(selection.state, ({ itemIds }) =>
     dayIds.every((itemId) => itemIds.has(itemId)),

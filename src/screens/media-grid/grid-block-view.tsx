@@ -25,8 +25,7 @@ export const GridBlockView = memo(function GridBlockView({
   const { browser } = useLibrary();
   const { collection, layout, metrics, lockedAlbumId } = grid;
   const itemsQuery = useItemWindow(collection, getBlockWindow(layout, block));
-  // The window continues into older days.
-  const items = itemsQuery.data?.filter((item) => item.day === block.day) ?? [];
+  const items = itemsQuery.data ?? [];
   const lockedIds = useLiveQuery(
     browser.queryAlbumMembers(
       lockedAlbumId ?? '',

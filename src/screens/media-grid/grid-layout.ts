@@ -116,7 +116,7 @@ export function getBlockWindow(
   { columnCount }: GridLayout,
   { day, offset }: GridBlock,
 ): ItemWindow {
-  return { day, offset, limit: columnCount * MAX_ROWS_PER_BLOCK };
+  return { day, offset, limit: columnCount * MAX_ROWS_PER_BLOCK, isWithinDay: true };
 }
 
 /** The first item of the month before or after that of `itemIndex`, or null when there is none. */

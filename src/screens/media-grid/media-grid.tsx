@@ -98,7 +98,7 @@ export function MediaGrid({
     return (
       <>
         {header}
-        <GridPlaceholder />{' '}
+        <GridPlaceholder />
       </>
     );
   }

@@ -35,7 +35,7 @@ export function queryDateSuggestions(browser: LibraryBrowser): LiveQuery<DateSug
       const recentMonths: MonthSuggestion[] = [];
       for (const [month, { newestDay, itemCount }] of [...months].slice(0, MAX_MONTH_COUNT)) {
         const [cover = null] = await browser
-          .queryItems(EVERY_ITEM, { day: newestDay, offset: 0, limit: 1 })
+          .queryItems(EVERY_ITEM, { day: newestDay, offset: 0, limit: 1, isWithinDay: true })
           .load();
         recentMonths.push({ month, itemCount, cover });
       }

@@ -25,13 +25,18 @@ export function PhoneEmptyState({
   const { backup } = useApp();
   const hasScanned = useStore(backup.state, (state) => state.hasScanned);
   const hasScanFailed = useStore(backup.state, (state) => state.hasScanFailed);
+  // The engine can count new items before the grid has read them.
+  const hasCountedItems = useStore(
+    backup.state,
+    (state) => state.backedUpCount + state.queuedCount + state.pendingCount > 0,
+  );
   // Under limited access, the phone can hold photos that the app does not see.
   const hasFullAccess = useStore(backup.state, (state) => state.permission === 'granted');
   const cloudItemCount = useLiveQuery(useLibrary().browser.queryCloudTotals()).data?.itemCount ?? 0;
 
   if (hasScanFailed)
     return <LoadErrorState title={PHONE_ERROR_TITLE} onRetry={() => backup.scanLibrary()} />;
-  if (!hasScanned) return <GridPlaceholder />;
+  if (!hasScanned || hasCountedItems) return <GridPlaceholder />;
   if (shouldOfferRestore && hasFullAccess && cloudItemCount > 0) {
     return (
       <EmptyState
