@@ -1,7 +1,9 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+
 import { getCaptureDay, type CaptureTime } from '../../domain/media/capture-time';
 import type { Clock } from '../../domain/ports/clock';
-
-const DAY_MS = 86_400_000;
 
 /** Formats in UTC. Callers add the UTC offset first, so the phone's time zone has no effect. */
 function createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
@@ -39,17 +41,15 @@ export function formatMonth(month: string): string {
   return monthFormat.format(Date.parse(`${month.slice(0, 7)}-01`));
 }
 
-/** "Today", "Yesterday", "Sun 3 May", or "Sat 3 May 2025" in another year. Both are `YYYY-MM-DD`. */
+/** "Today", "Yesterday", "Sun 3 May" or "Sat 3 May 2025". Both parameters are `YYYY-MM-DD`. */
 export function formatDay(day: string, today: string): string {
-  const dayMs = Date.parse(day);
-  if (day === today) {
-    return 'Today';
-  }
-  if (Date.parse(today) - dayMs === DAY_MS) {
-    return 'Yesterday';
-  }
-  const isSameYear = day.slice(0, 4) === today.slice(0, 4);
-  return (isSameYear ? weekdayFormat : weekdayWithYearFormat).format(dayMs);
+  const dayDate = parseISO(day);
+  const todayDate = parseISO(today);
+  const daysAgo = differenceInCalendarDays(todayDate, dayDate);
+  if (daysAgo === 0) return 'Today';
+  if (daysAgo === 1) return 'Yesterday';
+  const format = isSameYear(dayDate, todayDate) ? weekdayFormat : weekdayWithYearFormat;
+  return format.format(Date.parse(day));
 }
 
 /** "3 May 2026" */
