@@ -70,3 +70,19 @@ test('shows a saved edit that could not be shown at first, even if it changes no
 
   expect(await listFileNames(app, { type: 'cloud' })).toEqual(['old.jpg']);
 });
+
+test('stops showing an album as waiting to sync after the write of that flag failed', async () => {
+  const { app, failNextWrite } = await launchWithFailableDatabase();
+  const albumId = await app.editor.createAlbum('Trip');
+  await app.waitUntilIdle();
+  app.services.networkMonitor.setConnectionType('offline');
+  failNextWrite(/update "albums"/);
+  const removal = app.editor.removeFromAlbum(albumId, [toCloudItemId(segmentEntry)]);
+  await expect(removal).rejects.toThrow('disk is full');
+
+  app.services.networkMonitor.setConnectionType('wifi');
+  await app.waitUntilIdle();
+
+  const albums = await app.library.browser.queryAlbums().load();
+  expect(albums).toMatchObject([{ hasPendingEdits: false }]);
+});

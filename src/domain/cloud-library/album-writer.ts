@@ -89,13 +89,14 @@ export class AlbumWriter {
       updatedAtMs: Date.parse(album.updatedAt),
       hasPendingEdits: listEditedAlbumIds(this.pendingEdits.listEdits()).includes(albumId),
     };
-    // A model keeps the values of a failed write, so only its row says what is saved.
-    const isSaved = await this.database.selectNumber(
+    // A model keeps the values of a failed write, so it can differ from its row.
+    const isRowCurrent = await this.database.selectNumber(
       `select count(*) from albums
        where (id, name, cover_hash, updated_at_ms, has_pending_edits) is (?, ?, ?, ?, ?)`,
       [albumId, fields.name, fields.coverHash, fields.updatedAtMs, Number(fields.hasPendingEdits)],
     );
-    if (isSaved) return;
+    const keys = Object.keys(fields) as (keyof typeof fields)[];
+    if (isRowCurrent && keys.every((key) => model?.[key] === fields[key])) return;
     await this.database.saveModels(() => [
       model
         ? model.prepareUpdate(() => Object.assign(model, fields))

@@ -128,16 +128,17 @@ export class LibraryEditor {
 
   /** Turns each waiting edit whose item is now backed up into a pending edit. */
   promoteWaitingEdits(): Promise<void> {
-    return this.runExclusively(async () =>
-      this.promoteEditGroups(await listStoredItemEdits(this.context.database)),
-    );
+    return this.runExclusively(async () => {
+      for (const group of await listStoredItemEdits(this.context.database)) {
+        await this.restoreTrashedHashes(group.hashes);
+        await this.promoteEditGroup(group);
+      }
+    });
   }
 
-  private async promoteEditGroups(groups: WaitingEditGroup[]): Promise<void> {
-    for (const { albumId, hashes, ids } of groups) {
-      await this.includeHashes(albumId, hashes);
-      await this.context.database.executeStatements([createDeleteStatement('waiting_edits', ids)]);
-    }
+  private async promoteEditGroup({ albumId, hashes, ids }: WaitingEditGroup): Promise<void> {
+    await this.includeHashes(albumId, hashes);
+    await this.context.database.executeStatements([createDeleteStatement('waiting_edits', ids)]);
   }
 
   /** Adds the items to an album, or to the favourites when `albumId` is null. */
@@ -145,6 +146,7 @@ export class LibraryEditor {
     const { database } = this.context;
     const waitingItemCount = await this.runExclusively(async () => {
       const { storedHashes, unstoredAssetIds } = await resolveEditTargets(database, itemIds);
+      await this.restoreTrashedHashes(storedHashes);
       await this.includeHashes(albumId, storedHashes);
       if (unstoredAssetIds.length === 0) return 0;
       await this.requestUpload(unstoredAssetIds);
@@ -170,21 +172,23 @@ export class LibraryEditor {
     });
   }
 
-  private async includeHashes(albumId: string | null, hashes: string[]): Promise<void> {
+  /** The phone's copy of a trashed item is still on the Timeline, and the user expects to see it. */
+  private async restoreTrashedHashes(hashes: string[]): Promise<void> {
     const { cloudLibrary, database } = this.context;
-    if (hashes.length === 0) return;
-    const at = this.createTimestamp();
-    // The phone's copy of a trashed item is still on the Timeline, and the user expects to see it.
     const trashedRows = await database.selectRows<{ id: string }>(
       `select id from cloud_items where id in ${JSON_LIST} and +visibility = 'trashed'`,
       [JSON.stringify(hashes)],
     );
-    if (trashedRows.length > 0) {
-      const trashedHashes = trashedRows.map(({ id }) => id);
-      await cloudLibrary.addEdit({ type: 'restoreFromTrash', hashes: trashedHashes, at });
-    }
-    if (albumId === null) await this.saveFavouriteEdit(hashes, true);
-    else await cloudLibrary.addEdit({ type: 'addToAlbum', albumId, hashes, at });
+    if (trashedRows.length === 0) return;
+    const fields = { hashes: trashedRows.map(({ id }) => id), at: this.createTimestamp() };
+    await cloudLibrary.addEdit({ type: 'restoreFromTrash', ...fields });
+  }
+
+  private async includeHashes(albumId: string | null, hashes: string[]): Promise<void> {
+    if (hashes.length === 0) return;
+    if (albumId === null) return this.saveFavouriteEdit(hashes, true);
+    const at = this.createTimestamp();
+    await this.context.cloudLibrary.addEdit({ type: 'addToAlbum', albumId, hashes, at });
   }
 
   private async saveFavouriteEdit(hashes: string[], isFavourite: boolean): Promise<void> {
@@ -201,13 +205,13 @@ export class LibraryEditor {
     return this.runExclusively(async () => {
       const { hashes, assetIds } = await resolveEditTargets(database, itemIds);
       if (hashes.length === 0) return;
-      // An earlier edit that still waits for an upload would undo this one when the upload ends.
-      if (type === 'trash') await this.promoteEditGroups(await listRecordEdits(database, hashes));
+      // An earlier edit or upload request that still waits would undo this edit when it ends.
+      if (type !== 'restoreFromTrash') {
+        for (const group of await listRecordEdits(database, hashes))
+          await this.promoteEditGroup(group);
+      }
       if (type === 'deleteItems') {
-        await database.executeStatements([
-          createDeleteStatement('waiting_edits', assetIds, 'asset_id'),
-          createDeleteStatement('upload_jobs', assetIds),
-        ]);
+        await database.executeStatements([createDeleteStatement('upload_jobs', assetIds)]);
       }
       await cloudLibrary.addEdit({ type, hashes, at: this.createTimestamp() });
     });
