@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../split-into-chunks';
 import type { CloudIndex } from './cloud-index';
 import { getMonthDirectory, type DraftTree } from './draft-tree';
 import { isManifestEntry, listEntryPaths, type ManifestEntry } from './manifest-entry';
@@ -94,7 +95,10 @@ export class LibraryDraft {
   async findPathOwners(paths: string[]): Promise<ManifestEntry[]> {
     // A file is named by one of its record's hashes.
     const hashes = paths.map((path) => path.slice(path.lastIndexOf('/') + 1).replace(/\..*/, ''));
-    const confirmedEntries = await this.index.findEntriesByAnyHash(hashes);
+    const confirmedEntries: ManifestEntry[] = [];
+    for (const chunk of splitIntoChunks(hashes)) {
+      confirmedEntries.push(...(await this.index.findEntriesByAnyHash(chunk)));
+    }
     const pathSet = new Set(paths);
     return [
       ...confirmedEntries.filter(({ hash }) => !this.changedEntries.has(hash)),
