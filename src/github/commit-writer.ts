@@ -1,6 +1,8 @@
 import type { CodeHostUser } from '../domain/ports/code-host';
 import { CodeHostError, isCodeHostError } from '../domain/ports/code-host-error';
 import type { CommitRequest, FileChange } from '../domain/ports/repository-client';
+import { runInScratchDirectory } from '../domain/run-in-scratch-directory';
+import type { LocalServices } from './github-services';
 import { encodeCommit } from './git/commit';
 import { assertObjectId } from './git/git-object';
 import type { GitRemote } from './git/git-remote';
@@ -8,10 +10,8 @@ import { PackWriter } from './git/pack-writer';
 import { StagedPack } from './git/staged-pack';
 import { TimeSlicer } from './git/time-slicer';
 import { encodeTree, type TreeEntry } from './git/tree';
-import { type TreeStore, updateTree } from './git/update-tree';
-import type { LocalServices } from './github-services';
+import { updateTree, type TreeStore } from './git/update-tree';
 import type { TreeReader } from './tree-reader';
-import { withScratchDirectory } from './with-scratch-directory';
 
 interface PackedCommit {
   commitId: string;
@@ -30,7 +30,7 @@ export class CommitWriter {
 
   createCommit(request: CommitRequest): Promise<string> {
     const { expectedHeadId, signal, onProgress } = request;
-    return withScratchDirectory(this.services, async (directoryPath) => {
+    return runInScratchDirectory(this.services, async (directoryPath) => {
       const timeSlicer = new TimeSlicer(this.services.clock, signal);
       const packWriter = await this.openPack(request, directoryPath, timeSlicer);
       const { commitId, trees } = await this.packCommit(request, packWriter, timeSlicer).catch(

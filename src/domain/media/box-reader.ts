@@ -1,4 +1,5 @@
-import { createDataView, type BufferedFileReader } from './buffered-file-reader';
+import { createDataView } from '../create-data-view';
+import type { BufferedFileReader } from './buffered-file-reader';
 import { readAscii } from './read-ascii';
 
 /** A box of an ISO base media file (MP4, QuickTime, HEIF). The offsets delimit its payload. */

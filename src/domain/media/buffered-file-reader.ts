@@ -2,10 +2,6 @@ import type { FileStore } from '../ports/file-store';
 
 const MIN_READ_BYTE_COUNT = 16 * 1024;
 
-export function createDataView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-}
-
 /** Random access to one file. Nearby small reads share one native call. */
 export class BufferedFileReader {
   private bufferOffset = 0;

@@ -1,7 +1,8 @@
+import { createDataView } from '../create-data-view';
+import { getExistingByteCount } from '../get-existing-byte-count';
 import type { FileStore } from '../ports/file-store';
-import { BufferedFileReader, createDataView } from './buffered-file-reader';
+import { BufferedFileReader } from './buffered-file-reader';
 import { encodeExifSegment, type ExifFields } from './encode-exif-segment';
-import { getExistingByteCount } from './get-existing-byte-count';
 
 const START_OF_IMAGE = [0xff, 0xd8];
 const MARKER_BYTE_COUNT = 2;

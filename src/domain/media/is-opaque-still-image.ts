@@ -1,5 +1,6 @@
+import { createDataView } from '../create-data-view';
 import { BoxReader, findBox, FULL_BOX_HEADER_BYTE_COUNT } from './box-reader';
-import { createDataView, type BufferedFileReader } from './buffered-file-reader';
+import type { BufferedFileReader } from './buffered-file-reader';
 import type { MediaFormat } from './media-format';
 import { readAscii } from './read-ascii';
 

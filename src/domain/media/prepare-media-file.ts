@@ -1,3 +1,4 @@
+import { getExistingByteCount } from '../get-existing-byte-count';
 import type { Clock } from '../ports/clock';
 import type { ImageSize } from '../ports/image-processor';
 import type { PhoneAsset } from '../ports/media-library';
@@ -5,7 +6,6 @@ import type { Services } from '../ports/services';
 import type { CaptureTime } from './capture-time';
 import { copyJpegWithExif } from './copy-jpeg-with-exif';
 import type { ExifFields } from './encode-exif-segment';
-import { getExistingByteCount } from './get-existing-byte-count';
 import { getFileType } from './media-format';
 import { createDisplayedSize, type MediaMetadata } from './media-metadata';
 import { JPEG_PRESETS, THUMBNAIL_PRESET, type Quality } from './quality';

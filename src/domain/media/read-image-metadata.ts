@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
+import { createDataView } from '../create-data-view';
 import type { ImageSize } from '../ports/image-processor';
-import { createDataView, type BufferedFileReader } from './buffered-file-reader';
+import type { BufferedFileReader } from './buffered-file-reader';
 import { isOpaqueStillImage } from './is-opaque-still-image';
 import type { MediaFormat } from './media-format';
 import {

@@ -2,7 +2,8 @@ import { createReader, errors } from 'exifreader/core';
 import { avif, gif, heic, jpeg, png, tiff, webp } from 'exifreader/formats';
 import * as exifTags from 'exifreader/tags/exif';
 
-import { createDataView, type BufferedFileReader } from './buffered-file-reader';
+import { createDataView } from '../create-data-view';
+import type { BufferedFileReader } from './buffered-file-reader';
 import type { MediaFormat } from './media-format';
 import { readAscii } from './read-ascii';
 import { trimToSegmentLimit } from './trim-to-segment-limit';

@@ -1,6 +1,7 @@
+import { createDataView } from '../create-data-view';
 import type { ImageSize } from '../ports/image-processor';
 import { BoxReader, findBox, readUint64, type Box } from './box-reader';
-import { createDataView, type BufferedFileReader } from './buffered-file-reader';
+import type { BufferedFileReader } from './buffered-file-reader';
 import { createDisplayedSize, type MediaMetadata } from './media-metadata';
 import { readAscii } from './read-ascii';
 import { parseRecordedTime, type RecordedTime } from './recorded-time';

@@ -1,4 +1,4 @@
-import { createDataView } from './buffered-file-reader';
+import { createDataView } from '../create-data-view';
 import type { MediaFormat } from './media-format';
 
 interface SegmentLayout {

@@ -5,13 +5,13 @@ import type { MediaSource, MediaSources } from '../library/media-sources';
 import { throwIfAborted } from '../ports/abort-error';
 import type { TransferOptions } from '../ports/http-transport';
 import { AssetNotFoundError } from '../ports/media-library';
+import { runInScratchDirectory } from '../run-in-scratch-directory';
 import type { Worker } from '../worker';
 import { splitFileName, toSafeFileName } from './file-names';
 import { CloudFileLoader, type ItemPart, type LocalFile } from './media-cache/cloud-file-loader';
 import { copyPhoneFile } from './media-cache/copy-phone-file';
 import { FileCache } from './media-cache/file-cache';
 import { ThumbnailLoader } from './media-cache/thumbnail-loader';
-import { runInScratchDirectory } from './run-in-scratch-directory';
 import { runWithAbortController } from './run-with-abort-controller';
 
 /** About 15,000 thumbnails. */

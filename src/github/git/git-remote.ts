@@ -1,11 +1,11 @@
 import type { Repository } from '../../domain/ports/code-host';
 import type { CodeHostError } from '../../domain/ports/code-host-error';
 import type { HttpResponse, TransferOptions } from '../../domain/ports/http-transport';
+import { runInScratchDirectory } from '../../domain/run-in-scratch-directory';
 import type { GitHubServices } from '../github-services';
 import type { AuthorizedHttpClient } from '../http/authorized-http-client';
 import { createRejectionError } from '../http/classify-response';
 import type { GitHubRequest } from '../http/send-request';
-import { withScratchDirectory } from '../with-scratch-directory';
 import { ByteReader } from './byte-reader';
 import { FetchedTrees } from './fetched-trees';
 import type { ObjectFiles } from './object-file';
@@ -78,7 +78,7 @@ export class GitRemote {
     options: TransferOptions,
   ): Promise<CodeHostError | null> {
     const { fileStore } = this.services;
-    return withScratchDirectory(this.services, async (directoryPath) => {
+    return runInScratchDirectory(this.services, async (directoryPath) => {
       // The pack needs a file of its own, because its checksum must not cover the command.
       const sourcePath = `${directoryPath}/request`;
       await fileStore.writeBytes(sourcePath, encodePushCommand(this.refName, oldId, newId));
@@ -97,7 +97,7 @@ export class GitRemote {
     consumeObjects: (objects: ObjectFiles) => Promise<Result>,
   ): Promise<Result> {
     const { fileStore, clock } = this.services;
-    return withScratchDirectory(this.services, async (directoryPath) => {
+    return runInScratchDirectory(this.services, async (directoryPath) => {
       const destinationPath = `${directoryPath}/response`;
       await this.callService('git-upload-pack', { body, destinationPath, signal, onProgress });
       const pack = await openFetchedPack(ByteReader.fromFile(fileStore, destinationPath));

@@ -1,5 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate';
 
+import { createDataView } from '../../domain/create-data-view';
 import { createInvalidResponseError } from '../invalid-response-error';
 import type { ByteReader } from './byte-reader';
 import type { ObjectType } from './git-object';
@@ -50,7 +51,7 @@ export function encodePackHeader(objectCount: number): Uint8Array {
 /** Returns the number of objects. */
 export async function readPackHeader(reader: ByteReader): Promise<number> {
   const header = await reader.readBytes(PACK_HEADER_BYTE_COUNT);
-  const view = new DataView(header.buffer, header.byteOffset, header.length);
+  const view = createDataView(header);
   if (strFromU8(header.subarray(0, 4)) !== PACK_SIGNATURE || view.getUint32(4) !== PACK_VERSION) {
     throw createInvalidResponseError(`The input is not a version ${PACK_VERSION} pack`);
   }

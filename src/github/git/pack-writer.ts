@@ -1,6 +1,6 @@
 import { hex } from '@scure/base';
 
-import { getFileByteCount } from '../get-file-byte-count';
+import { getExistingByteCount } from '../../domain/get-existing-byte-count';
 import type { LocalServices } from '../github-services';
 import { INITIAL_ADLER32, updateAdler32 } from './adler32';
 import { BufferedFileWriter } from './buffered-file-writer';
@@ -65,7 +65,7 @@ export class PackWriter {
   async addFile(sourcePath: string): Promise<string> {
     await this.timeSlicer.yieldIfDue();
     const { fileStore } = this.services;
-    const byteCount = await getFileByteCount(fileStore, sourcePath);
+    const byteCount = await getExistingByteCount(fileStore, sourcePath);
     if (byteCount <= MAX_IN_MEMORY_DIGEST_BYTE_COUNT) {
       return this.addObject('blob', await fileStore.readBytes(sourcePath));
     }

@@ -1,6 +1,6 @@
 import { createId } from '../../domain/create-id';
+import { getExistingByteCount } from '../../domain/get-existing-byte-count';
 import type { StagedFiles } from '../../domain/ports/repository-client';
-import { getFileByteCount } from '../get-file-byte-count';
 import type { LocalServices } from '../github-services';
 import { PackWriter } from './pack-writer';
 import { TimeSlicer } from './time-slicer';
@@ -30,7 +30,7 @@ export class StagedPack implements StagedFiles {
         blobIds.set(sourcePath, await packWriter.addFile(sourcePath));
       }
       await packWriter.flush();
-      return new StagedPack(services, path, await getFileByteCount(fileStore, path), blobIds);
+      return new StagedPack(services, path, await getExistingByteCount(fileStore, path), blobIds);
     } catch (error) {
       await fileStore.deletePath(path);
       throw error;
@@ -39,7 +39,7 @@ export class StagedPack implements StagedFiles {
 
   /** Returns a writer positioned after the blobs. Only one may be in use at a time. */
   async resumeWriting(timeSlicer: TimeSlicer): Promise<PackWriter> {
-    const byteCount = await getFileByteCount(this.services.fileStore, this.path);
+    const byteCount = await getExistingByteCount(this.services.fileStore, this.path);
     if (byteCount > this.byteCount) await this.removeAppendedObjects();
     return new PackWriter(this.services, this.path, timeSlicer, this.blobIds.values());
   }

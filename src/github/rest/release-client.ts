@@ -1,3 +1,4 @@
+import { getExistingByteCount } from '../../domain/get-existing-byte-count';
 import { CodeHostError } from '../../domain/ports/code-host-error';
 import type { HttpResponse } from '../../domain/ports/http-transport';
 import type {
@@ -7,7 +8,6 @@ import type {
   ReleaseAsset,
 } from '../../domain/ports/repository-client';
 import { catchNotFound } from '../catch-not-found';
-import { getFileByteCount } from '../get-file-byte-count';
 import type { GitHubServices } from '../github-services';
 import { classifyResponse, isSuccessful } from '../http/classify-response';
 import { sendRequest } from '../http/send-request';
@@ -52,7 +52,7 @@ export class ReleaseClient {
 
   async uploadAsset(upload: AssetUpload): Promise<ReleaseAsset> {
     const { releaseId, name, contentType, sourcePath, signal, onProgress } = upload;
-    const byteCount = await getFileByteCount(this.services.fileStore, sourcePath);
+    const byteCount = await getExistingByteCount(this.services.fileStore, sourcePath);
     if (byteCount > MAX_ASSET_BYTE_COUNT) {
       const message = `Asset ${name} has ${byteCount} bytes; the limit is ${MAX_ASSET_BYTE_COUNT}`;
       throw new CodeHostError('rejected', message, { reason: 'tooLarge' });
@@ -104,7 +104,7 @@ export class ReleaseClient {
       const redactedResponse = { ...response, body: new Uint8Array() };
       throw classifyResponse(operation, redactedResponse, clock.getTimeMs());
     }
-    verifyDownload(download, response, await getFileByteCount(fileStore, destinationPath));
+    verifyDownload(download, response, await getExistingByteCount(fileStore, destinationPath));
   }
 
   /** The API either serves the content itself or redirects to a newly signed URL. */

@@ -1,15 +1,18 @@
 import type { AppContext } from '../../app-context';
-import { findLatestResource } from '../../cloud-library/manifest-entry';
-import type { ManifestEntry, StoredFile } from '../../cloud-library/manifest-entry';
+import {
+  findLatestResource,
+  type ManifestEntry,
+  type StoredFile,
+} from '../../cloud-library/manifest-entry';
 import { DamagedFileError } from '../../failure';
 import type { LibraryItem } from '../../library/library-item';
 import { isCodeHostError } from '../../ports/code-host-error';
 import type { TransferOptions } from '../../ports/http-transport';
 import type { RepositoryClient } from '../../ports/repository-client';
+import { runInScratchDirectory } from '../../run-in-scratch-directory';
 import { downloadFiles } from '../download/download-files';
 import { getStoredExtension } from '../file-names';
 import { recordDamage } from '../record-damage';
-import { runInScratchDirectory } from '../run-in-scratch-directory';
 import type { FileCache } from './file-cache';
 
 /** `latestVersion` is the latest edit, else the original. `pairedVideo` is a Live Photo's motion. */

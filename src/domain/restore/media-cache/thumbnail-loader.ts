@@ -1,8 +1,8 @@
 import type { AppContext } from '../../app-context';
 import { CoalescingTask } from '../../coalescing-task';
 import { AbortError, throwIfAborted } from '../../ports/abort-error';
+import { runInScratchDirectory } from '../../run-in-scratch-directory';
 import { downloadAvailableBlobs } from '../download/download-available-blobs';
-import { runInScratchDirectory } from '../run-in-scratch-directory';
 import { runWithAbortController } from '../run-with-abort-controller';
 import type { FileCache } from './file-cache';
 import { listNeighbourThumbnails } from './list-neighbour-thumbnails';

@@ -9,9 +9,9 @@ import {
 } from '../../cloud-library/manifest-entry';
 import { throwIfAborted } from '../../ports/abort-error';
 import { AssetNotFoundError, type PhoneAsset } from '../../ports/media-library';
+import { runInScratchDirectory } from '../../run-in-scratch-directory';
 import { splitIntoChunks } from '../../split-into-chunks';
 import { getRestoredFileName, splitFileName } from '../file-names';
-import { runInScratchDirectory } from '../run-in-scratch-directory';
 
 const ASSETS_PER_TASK = 1000;
 /** Android appends it to the name of a saved file when that name is taken. */

@@ -1,4 +1,4 @@
-import type { FileStore } from '../ports/file-store';
+import type { FileStore } from './ports/file-store';
 
 /** Rejects when the file is missing, as after a purge of the cache directory. */
 export async function getExistingByteCount(fileStore: FileStore, path: string): Promise<number> {
