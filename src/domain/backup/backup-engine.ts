@@ -2,13 +2,13 @@ import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppContext } from '../app-context';
+import { hasLibraryAccess } from '../has-library-access';
 import type { LiveQuery } from '../library/live-query';
 import type { MediaPermission } from '../ports/media-library';
 import type { Worker } from '../worker';
 import { ActivityReporter, type BackupActivity } from './activity-reporter';
 import { BackupScheduler, type BackupState } from './backup-scheduler';
 import type { UploadFailureReason } from './backup-status';
-import { canReadLibrary } from './get-backup-status';
 import {
   queryFailedUploads,
   queryFailureReason,
@@ -172,7 +172,7 @@ export class BackupEngine implements Worker {
 
   /** For the current scope and quality, without reading a file. Null without permission. */
   async estimateBackup(): Promise<BackupEstimate | null> {
-    if (!canReadLibrary(await this.scanner.readPermission())) return null;
+    if (!hasLibraryAccess(await this.scanner.readPermission())) return null;
     return estimateBackup(this.context.services, this.context.settings.state.getState());
   }
 

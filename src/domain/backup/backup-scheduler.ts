@@ -3,12 +3,13 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { isAccessBlocked } from '../account/repository-access';
 import type { AppContext } from '../app-context';
+import { hasLibraryAccess } from '../has-library-access';
 import type { MediaPermission } from '../ports/media-library';
 import type { ConnectionType } from '../ports/network-monitor';
 import { isTransferAllowed } from '../settings/settings-store';
 import type { ActivityReporter } from './activity-reporter';
 import type { BackupCounts, BackupStatus } from './backup-status';
-import { canReadLibrary, getBackupStatus } from './get-backup-status';
+import { getBackupStatus } from './get-backup-status';
 import { QueueRunner } from './queue-runner';
 import type { QueueMonitor } from './queue/queue-monitor';
 import { isAttemptDue } from './queue/queued-job';
@@ -99,7 +100,7 @@ export class BackupScheduler {
       mode !== 'suspended' &&
       !isPaused &&
       isTransferAllowed(connectionType, settings) &&
-      canReadLibrary(permission ?? 'undetermined') &&
+      hasLibraryAccess(permission ?? 'undetermined') &&
       // Until a scan has applied the scope, the queue can hold items that the user has left out.
       scopeKey === getScopeKey(settings)
     );

@@ -1,4 +1,5 @@
 import type { AccessState } from '../account/repository-access';
+import { hasLibraryAccess } from '../has-library-access';
 import type { MediaPermission } from '../ports/media-library';
 import type { ConnectionType } from '../ports/network-monitor';
 import { isTransferAllowed, type Settings } from '../settings/settings-store';
@@ -18,10 +19,6 @@ export interface BackupConditions extends AccessState, BackupCounts {
   requiredByteCount: number | null;
 }
 
-export function canReadLibrary(permission: MediaPermission): boolean {
-  return permission === 'granted' || permission === 'limited';
-}
-
 function getQueueStatus(conditions: BackupConditions): BackupStatus | null {
   const { connectionType, settings, rateLimitedUntilMs } = conditions;
   if (conditions.isPaused) return { kind: 'paused' };
@@ -39,7 +36,7 @@ export function getBackupStatus(conditions: BackupConditions): BackupStatus {
 
   if (conditions.isUnauthorized) return { kind: 'unauthorized' };
   if (repositoryProblem) return { kind: 'repositoryUnavailable', problem: repositoryProblem };
-  if (!canReadLibrary(permission)) return { kind: 'permissionDenied' };
+  if (!hasLibraryAccess(permission)) return { kind: 'permissionDenied' };
   const queueStatus = hasQueuedItems ? getQueueStatus(conditions) : null;
   if (queueStatus) return queueStatus;
   // While smaller items still upload, their progress is the more useful status.

@@ -5,11 +5,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { StoredValue } from '../../database/stored-value';
 import type { AppContext } from '../app-context';
 import type { Failure } from '../failure';
+import { hasLibraryAccess } from '../has-library-access';
 import type { LiveQuery } from '../library/live-query';
 import { throwIfAborted } from '../ports/abort-error';
 import type { Worker } from '../worker';
 import { listScopeItems, type RestoreScope } from './queue/list-scope-items';
-import { canSaveAssets, RestorePass } from './queue/restore-pass';
+import { RestorePass } from './queue/restore-pass';
 import { RestoreQueue, type FailedRestore } from './queue/restore-queue';
 import { TransferTask } from './transfer-task';
 
@@ -186,7 +187,7 @@ export class RestoreEngine implements Worker {
 
   private async runQueue(signal: AbortSignal): Promise<void> {
     const { mediaLibrary } = this.context.services;
-    if (!canSaveAssets(await mediaLibrary.getPermission())) {
+    if (!hasLibraryAccess(await mediaLibrary.getPermission())) {
       return this.publishState({ kind: 'permissionDenied' });
     }
     while (this.hasQueuedJobs()) {

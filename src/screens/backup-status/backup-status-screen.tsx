@@ -2,6 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { hasLibraryAccess } from '../../domain/has-library-access';
 import { CountGroup } from '../../ui/count-group';
 import { formatRecentTime } from '../../ui/format/dates';
 import { ListScreen } from '../../ui/list/list-screen';
@@ -42,7 +43,7 @@ function BackupSummary(): ReactElement {
   const { backedUpCount, queuedCount, failedCount, pendingCount, lastBackupAtMs, permission } =
     state;
   const totalCount = backedUpCount + queuedCount + failedCount + pendingCount;
-  const hasPhotoAccess = permission === 'granted' || permission === 'limited';
+  const hasPhotoAccess = hasLibraryAccess(permission);
 
   return (
     <>

@@ -1,17 +1,20 @@
 import { router } from 'expo-router';
 
+import { hasLibraryAccess } from '../../domain/has-library-access';
 import type { ItemId } from '../../domain/library/library-item';
 import { isTransferAllowed } from '../../domain/settings/settings-store';
 import { formatCount } from '../../ui/format/numbers';
 import { useToast } from '../../ui/toast/toast-provider';
 import { useApp } from '../shell/use-app';
+import { useCommonActions } from '../shell/use-common-actions';
 
 /**
  * Returns a function that queues the items for restoring, and says when they will arrive.
  * It resolves with false when photo access is off.
  */
 export function useSaveToPhone(): (itemIds: ItemId[]) => Promise<boolean> {
-  const { backup, restore, connection, settings, services } = useApp();
+  const { backup, restore, connection, settings } = useApp();
+  const { openAppSettings } = useCommonActions();
   const showToast = useToast();
 
   function describeSaving(itemCount: number): string {
@@ -23,14 +26,10 @@ export function useSaveToPhone(): (itemIds: ItemId[]) => Promise<boolean> {
   }
 
   return async (itemIds) => {
-    const { permission } = backup.state.getState();
-    if (
-      (permission === 'undetermined' ? await backup.requestPermission() : permission) === 'denied'
-    ) {
-      showToast('Photo access is off', {
-        label: 'Open Settings',
-        onPress: () => void services.systemUi.openAppSettings(),
-      });
+    let { permission } = backup.state.getState();
+    if (permission === 'undetermined') permission = await backup.requestPermission();
+    if (!hasLibraryAccess(permission)) {
+      showToast('Photo access is off', openAppSettings);
       return false;
     }
     const scope = { type: 'items', itemIds } as const;

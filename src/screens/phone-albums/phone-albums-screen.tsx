@@ -5,6 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { hasLibraryAccess } from '../../domain/has-library-access';
 import { BackHeader } from '../../ui/back-header';
 import { DelayedSpinner } from '../../ui/delayed-spinner';
 import { EmptyState } from '../../ui/empty-state';
@@ -27,7 +28,7 @@ export function PhoneAlbumsScreen(): ReactElement {
     queryFn: async () => {
       let permission = await mediaLibrary.getPermission();
       if (permission === 'undetermined') permission = await backup.requestPermission();
-      const hasAccess = permission === 'granted' || permission === 'limited';
+      const hasAccess = hasLibraryAccess(permission);
       return { hasAccess, albums: hasAccess ? await mediaLibrary.listAlbums() : null };
     },
   });

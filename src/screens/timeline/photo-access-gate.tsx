@@ -2,6 +2,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { hasLibraryAccess } from '../../domain/has-library-access';
 import { EmptyState } from '../../ui/empty-state';
 import { PhotoAccessDenied } from '../shell/photo-access-denied';
 import { useApp } from '../shell/use-app';
@@ -15,7 +16,7 @@ export function PhotoAccessGate({ children }: { children: ReactNode }): ReactNod
   const runAction = useRunAction();
   const permission = useStore(backup.state, (state) => state.permission);
 
-  if (isDemo || permission === 'granted' || permission === 'limited') return children;
+  if (isDemo || hasLibraryAccess(permission)) return children;
   if (permission === 'undetermined') {
     return (
       <EmptyState

@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import type { AppContext } from '../../app-context';
 import { CoalescingTask } from '../../coalescing-task';
 import { computeRetryDelayMs } from '../../compute-retry-delay';
+import { hasLibraryAccess } from '../../has-library-access';
 import type { MediaPermission } from '../../ports/media-library';
-import { canReadLibrary } from '../get-backup-status';
 import { Throttle } from '../throttle';
 import { getScopeKey } from './load-scope';
 import { scanLibrary } from './scan-library';
@@ -108,7 +108,7 @@ export class LibraryScanner {
     const settings = this.context.settings.state.getState();
     this.state.setState({ isScanning: true });
     try {
-      if (canReadLibrary(await this.readPermission())) {
+      if (hasLibraryAccess(await this.readPermission())) {
         await scanLibrary(this.context, settings, signal);
         await this.finishScan();
         this.state.setState({ scopeKey: getScopeKey(settings) });

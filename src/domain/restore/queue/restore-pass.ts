@@ -1,9 +1,9 @@
 import type { AppContext } from '../../app-context';
 import type { ManifestEntry, StoredFile } from '../../cloud-library/manifest-entry';
 import { classifyFailure, DamagedFileError } from '../../failure';
+import { hasLibraryAccess } from '../../has-library-access';
 import { throwIfAborted } from '../../ports/abort-error';
 import { StorageFullError } from '../../ports/file-store';
-import type { MediaPermission } from '../../ports/media-library';
 import { sumByteCounts } from '../download/download-files';
 import { downloadInBatches } from '../download/download-in-batches';
 import { PurgedFileError, type DownloadedFiles } from '../download/downloaded-files';
@@ -31,10 +31,6 @@ export interface PassOptions {
   signal: AbortSignal;
   onJobFinished(): void;
   onProgress(downloadedByteCount: number): void;
-}
-
-export function canSaveAssets(permission: MediaPermission): boolean {
-  return permission === 'granted' || permission === 'limited';
 }
 
 /**
@@ -174,7 +170,7 @@ export class RestorePass {
   private async failJob(job: QueuedJob, error: unknown): Promise<void> {
     throwIfAborted(this.options.signal);
     if (error instanceof StorageFullError || error instanceof PurgedFileError) throw error;
-    if (!canSaveAssets(await this.context.services.mediaLibrary.getPermission())) throw error;
+    if (!hasLibraryAccess(await this.context.services.mediaLibrary.getPermission())) throw error;
     await this.finishJob(job, { status: 'failed', failure: classifyFailure(error) });
   }
 
