@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import { computeRetryDelayMs } from '../compute-retry-delay';
+import { RetryTimer } from '../retry-timer';
 import { BackupRun, type RunRequest } from './backup-run';
 import { BatchSizer } from './batch-sizer';
-import { Throttle } from './throttle';
 
 const KEEP_AWAKE_TAG = 'backup';
 /** A shorter run consists of the first, small batches, which say little about the rate. */
@@ -32,13 +31,12 @@ export class QueueRunner {
     failure: null,
   }));
   private readonly sizer: BatchSizer;
-  private readonly retryTimer: Throttle;
+  private readonly retryTimer: RetryTimer;
   private current: { run: BackupRun; finished: Promise<void>; isAborted: boolean } | null = null;
-  private failureCount = 0;
 
   constructor(private readonly options: RunnerOptions) {
     this.sizer = new BatchSizer(options.context.limits);
-    this.retryTimer = new Throttle(options.context.services.clock, () => this.cancelRetryDelay());
+    this.retryTimer = new RetryTimer(options.context.services.clock, () => this.cancelRetryDelay());
   }
 
   /** Has no effect during a run or a retry delay. */
@@ -53,7 +51,7 @@ export class QueueRunner {
       onBatchFinished: (jobCount) => {
         const elapsedMs = clock.getTimeMs() - startedAtMs;
         finishedJobCount += jobCount;
-        this.failureCount = 0;
+        this.retryTimer.resetBackoff();
         if (elapsedMs >= MIN_MEASURED_RUN_MS && finishedJobCount > 0) {
           this.state.setState({ jobDurationMs: elapsedMs / finishedJobCount });
         }
@@ -71,7 +69,7 @@ export class QueueRunner {
   }
 
   cancelRetryDelay(): void {
-    this.retryTimer.cancelCall();
+    this.retryTimer.cancelRetry();
     if (this.state.getState().failure) this.state.setState({ failure: null });
   }
 
@@ -81,23 +79,21 @@ export class QueueRunner {
 
   private async executeRun(run: BackupRun): Promise<void> {
     const { appLifecycle, clock } = this.options.context.services;
-    let failure: RunnerState['failure'] = null;
+    let rejection: { error: unknown } | null = null;
     appLifecycle.setKeepAwake(KEEP_AWAKE_TAG, true);
     try {
       await run.execute();
-      this.failureCount = 0;
+      this.retryTimer.resetBackoff();
     } catch (error) {
-      failure = { error, retryAtMs: 0 };
+      rejection = { error };
     }
     appLifecycle.setKeepAwake(KEEP_AWAKE_TAG, false);
     await this.options.refreshSummary();
 
-    if (this.current?.isAborted) failure = null;
-    if (failure) {
-      const delayMs = computeRetryDelayMs(this.failureCount++);
-      failure.retryAtMs = clock.getTimeMs() + delayMs;
-      this.retryTimer.requestCall(delayMs);
-    }
+    const failure =
+      rejection && !this.current?.isAborted
+        ? { ...rejection, retryAtMs: this.retryTimer.scheduleRetry() }
+        : null;
     this.current = null;
     this.options.onRunEnded();
     this.state.setState({ isRunning: false, jobDurationMs: null, failure });

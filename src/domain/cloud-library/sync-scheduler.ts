@@ -1,7 +1,7 @@
 import { isAccessBlocked } from '../account/repository-access';
 import type { AppContext } from '../app-context';
 import { CoalescingTask } from '../coalescing-task';
-import { computeRetryDelayMs } from '../compute-retry-delay';
+import { RetryTimer } from '../retry-timer';
 import type { Worker } from '../worker';
 import type { LibraryEditor } from './library-editor';
 
@@ -10,14 +10,18 @@ export class SyncScheduler implements Worker {
   private readonly networkTask = new CoalescingTask((signal) => this.runNetworkTask(signal));
   private readonly promotionTask = new CoalescingTask(() => this.promoteWaitingEdits());
   private unsubscribeFunctions: (() => void)[] = [];
-  private cancelRetryTimer: (() => void) | null = null;
-  private failureCount = 0;
+  private readonly retryTimer: RetryTimer;
   private isSyncRequested = false;
 
   constructor(
     private readonly context: AppContext,
     private readonly editor: LibraryEditor,
-  ) {}
+  ) {
+    this.retryTimer = new RetryTimer(context.services.clock, () => {
+      this.promotionTask.requestRun();
+      this.networkTask.requestRun();
+    });
+  }
 
   async start(): Promise<void> {
     const { services, database, access, cloudLibrary } = this.context;
@@ -46,7 +50,7 @@ export class SyncScheduler implements Worker {
     this.promotionTask.abortRun();
     this.networkTask.abortRun();
     await this.waitUntilIdle();
-    this.cancelRetryTimer?.();
+    this.retryTimer.cancelRetry();
   }
 
   async waitUntilIdle(): Promise<void> {
@@ -60,7 +64,7 @@ export class SyncScheduler implements Worker {
   }
 
   private async promoteWaitingEdits(): Promise<void> {
-    await this.editor.promoteWaitingEdits().catch(() => this.scheduleRetry());
+    await this.editor.promoteWaitingEdits().catch(() => this.retryTimer.scheduleRetry());
   }
 
   private async runNetworkTask(signal: AbortSignal): Promise<void> {
@@ -73,10 +77,11 @@ export class SyncScheduler implements Worker {
         await cloudLibrary.commitChange({ message: 'Edit the library', applyChange, signal });
       }
       await cloudLibrary.commitWriter.deleteReleasedAssets(signal);
-      this.failureCount = 0;
+      this.retryTimer.resetBackoff();
     } catch {
       // The screens show the failure through the sync and access states, and "Waiting to sync".
-      if (!signal.aborted && !isAccessBlocked(access.state.getState())) this.scheduleRetry();
+      if (!signal.aborted && !isAccessBlocked(access.state.getState()))
+        this.retryTimer.scheduleRetry();
     }
   }
 
@@ -88,15 +93,5 @@ export class SyncScheduler implements Worker {
       this.isSyncRequested = true;
       throw error;
     }
-  }
-
-  private scheduleRetry(): void {
-    this.cancelRetryTimer?.();
-    const delayMs = computeRetryDelayMs(this.failureCount);
-    this.failureCount += 1;
-    this.cancelRetryTimer = this.context.services.clock.setTimer(delayMs, () => {
-      this.promotionTask.requestRun();
-      this.networkTask.requestRun();
-    });
   }
 }

@@ -1,9 +1,9 @@
 import type { AccessState } from '../account/repository-access';
 import type { AppContext } from '../app-context';
 import { CoalescingTask } from '../coalescing-task';
-import { computeRetryDelayMs } from '../compute-retry-delay';
 import { classifyFailure, type Failure } from '../failure';
 import type { ConnectionType } from '../ports/network-monitor';
+import { RetryTimer } from '../retry-timer';
 import { isTransferAllowed } from '../settings/settings-store';
 
 export type TransferInterruption =
@@ -34,13 +34,14 @@ export class TransferTask {
   private unsubscribers: (() => void)[] = [];
   private connectionType: ConnectionType = 'offline';
   private isRunning = false;
-  private failureCount = 0;
-  private cancelRetry: (() => void) | null = null;
+  private readonly retryTimer: RetryTimer;
 
   constructor(
     private readonly context: AppContext,
     private readonly transfer: Transfer,
-  ) {}
+  ) {
+    this.retryTimer = new RetryTimer(context.services.clock, () => this.requestRun());
+  }
 
   start(): void {
     if (this.isStarted()) return;
@@ -76,7 +77,7 @@ export class TransferTask {
   async abortRun(): Promise<void> {
     this.task.abortRun();
     await this.task.waitUntilIdle();
-    this.cancelRetry?.();
+    this.retryTimer.cancelRetry();
   }
 
   waitUntilIdle(): Promise<void> {
@@ -85,7 +86,7 @@ export class TransferTask {
 
   /** Call it when the run makes progress, so that the next failure is retried soon. */
   resetBackoff(): void {
-    this.failureCount = 0;
+    this.retryTimer.resetBackoff();
   }
 
   private isStarted(): boolean {
@@ -106,7 +107,7 @@ export class TransferTask {
   }
 
   private async runTransfer(signal: AbortSignal): Promise<void> {
-    this.cancelRetry?.();
+    this.retryTimer.cancelRetry();
     if (!this.transfer.shouldRun()) return;
     const { appLifecycle, networkMonitor } = this.context.services;
     try {
@@ -127,8 +128,6 @@ export class TransferTask {
 
   private handleFailure(failure: Failure): void {
     this.transfer.reportInterruption({ kind: 'stopped', failure });
-    if (!RETRIED_FAILURE_KINDS.includes(failure.kind)) return;
-    const delayMs = computeRetryDelayMs(this.failureCount++);
-    this.cancelRetry = this.context.services.clock.setTimer(delayMs, () => this.requestRun());
+    if (RETRIED_FAILURE_KINDS.includes(failure.kind)) this.retryTimer.scheduleRetry();
   }
 }

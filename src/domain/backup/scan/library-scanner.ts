@@ -2,9 +2,9 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AppContext } from '../../app-context';
 import { CoalescingTask } from '../../coalescing-task';
-import { computeRetryDelayMs } from '../../compute-retry-delay';
 import { hasLibraryAccess } from '../../has-library-access';
 import type { MediaPermission } from '../../ports/media-library';
+import { RetryTimer } from '../../retry-timer';
 import { Throttle } from '../throttle';
 import { getScopeKey } from './load-scope';
 import { scanLibrary } from './scan-library';
@@ -41,9 +41,8 @@ export class LibraryScanner {
   changeCount = 0;
   private readonly task = new CoalescingTask((signal) => this.runScan(signal));
   private readonly changeThrottle: Throttle;
-  private readonly retryThrottle: Throttle;
+  private readonly retryTimer: RetryTimer;
   private lastDurationMs = 0;
-  private failureCount = 0;
 
   /** `finishScan` runs as the last step of each scan. */
   constructor(
@@ -51,12 +50,12 @@ export class LibraryScanner {
     private readonly finishScan: () => Promise<void>,
   ) {
     this.changeThrottle = new Throttle(context.services.clock, () => this.requestScan());
-    this.retryThrottle = new Throttle(context.services.clock, () => this.requestScan());
+    this.retryTimer = new RetryTimer(context.services.clock, () => this.requestScan());
   }
 
   requestScan(): void {
     this.changeThrottle.cancelCall();
-    this.retryThrottle.cancelCall();
+    this.retryTimer.cancelRetry();
     this.task.requestRun();
   }
 
@@ -85,7 +84,7 @@ export class LibraryScanner {
 
   abortScan(): void {
     this.changeThrottle.cancelCall();
-    this.retryThrottle.cancelCall();
+    this.retryTimer.cancelRetry();
     this.task.abortRun();
   }
 
@@ -113,7 +112,7 @@ export class LibraryScanner {
         await this.finishScan();
         this.state.setState({ scopeKey: getScopeKey(settings) });
       }
-      this.failureCount = 0;
+      this.retryTimer.resetBackoff();
       this.state.setState({ hasScanned: true, failure: null });
     } catch (error) {
       if (!signal.aborted) this.scheduleRetry(error);
@@ -125,9 +124,7 @@ export class LibraryScanner {
 
   /** Reports `error` as the scan's failure. */
   scheduleRetry(error: unknown): void {
-    const delayMs = computeRetryDelayMs(this.failureCount++);
-    const retryAtMs = this.context.services.clock.getTimeMs() + delayMs;
-    this.retryThrottle.requestCall(delayMs);
+    const retryAtMs = this.retryTimer.scheduleRetry();
     this.state.setState({ hasScanned: true, failure: { error, retryAtMs } });
   }
 }
