@@ -193,7 +193,7 @@ export class MediaLoader implements MediaSources, Worker {
     signal: AbortSignal | undefined,
     operation: (signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
-    return runWithAbortController([signal], (controller) => {
+    return runWithAbortController(signal, (controller) => {
       const result = operation(controller.signal).finally(() => this.operations.delete(controller));
       this.operations.set(controller, result);
       return result;

@@ -105,7 +105,7 @@ export function downloadInBatches<Item extends DownloadItem>(
       await download.consumeBatch(items, downloadedFiles);
     });
 
-  return runWithAbortController([download.signal], async (controller) => {
+  return runWithAbortController(download.signal, async (controller) => {
     const pendingBatches: Promise<void>[] = [];
     const waitForBatches = async (maxPendingCount: number): Promise<void> => {
       while (pendingBatches.length > maxPendingCount) await pendingBatches.shift();

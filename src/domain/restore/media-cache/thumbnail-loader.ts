@@ -79,7 +79,7 @@ export class ThumbnailLoader {
   private async loadRequestedPages(signal: AbortSignal): Promise<void> {
     while (this.requests.size > 0) {
       await this.context.services.clock.sleep(PAGE_DELAY_MS);
-      await runWithAbortController([signal], (controller) => this.loadPage(controller));
+      await runWithAbortController(signal, (controller) => this.loadPage(controller));
     }
   }
 
