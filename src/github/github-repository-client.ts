@@ -11,11 +11,11 @@ import type {
   RepositoryClient,
   StagedFiles,
 } from '../domain/ports/repository-client';
-import { CommitWriter } from './commit-writer';
+import { CommitPusher } from './commit-pusher';
 import { ContentReader } from './content-reader';
+import type { GitHubServices } from './github-services';
 import type { GitRemote } from './git/git-remote';
 import { StagedPack } from './git/staged-pack';
-import type { GitHubServices } from './github-services';
 import { formatRepositoryPath } from './rest/format-repository-path';
 import { ReleaseClient } from './rest/release-client';
 import type { RestClient } from './rest/rest-client';
@@ -25,7 +25,7 @@ import { TreeReader } from './tree-reader';
 export class GitHubRepositoryClient implements RepositoryClient {
   private readonly treeReader: TreeReader;
   private readonly contentReader: ContentReader;
-  private readonly commitWriter: CommitWriter;
+  private readonly commitPusher: CommitPusher;
   private readonly releaseClient: ReleaseClient;
 
   constructor(
@@ -43,7 +43,7 @@ export class GitHubRepositoryClient implements RepositoryClient {
       this.treeReader,
       repositoryPath,
     );
-    this.commitWriter = new CommitWriter(services, remote, this.treeReader, owner);
+    this.commitPusher = new CommitPusher(services, remote, this.treeReader, owner);
     this.releaseClient = new ReleaseClient(services, restClient, repositoryPath);
   }
 
@@ -84,7 +84,7 @@ export class GitHubRepositoryClient implements RepositoryClient {
   }
 
   createCommit(request: CommitRequest): Promise<string> {
-    return this.commitWriter.createCommit(request);
+    return this.commitPusher.createCommit(request);
   }
 
   listReleases(): Promise<Release[]> {

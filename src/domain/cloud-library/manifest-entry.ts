@@ -120,3 +120,7 @@ export function listEntryPaths(entry: ManifestEntry): string[] {
   const paths = [...listStoredFiles(entry).map((file) => file.path), entry.thumb];
   return paths.filter((path) => path !== null);
 }
+
+export function sumStoredByteCounts(files: StoredFile[]): number {
+  return files.reduce((sum, file) => sum + file.bytes, 0);
+}

@@ -23,7 +23,7 @@ import {
 import type { PendingEdits } from './pending-edits';
 import { toCloudItemRow } from './to-cloud-item-row';
 
-export interface RecordSource {
+export interface RecordPosition {
   segmentIndex: number;
   isInSegment: boolean;
 }
@@ -47,7 +47,7 @@ export class RecordWriter {
   ) {}
 
   /** Saves the valid `records`, in any order of segments. Returns the number of invalid ones. */
-  async saveRecords(records: unknown[], source: RecordSource): Promise<number> {
+  async saveRecords(records: unknown[], source: RecordPosition): Promise<number> {
     let invalidRecordCount = 0;
     for (const chunk of splitIntoChunks(records)) {
       const entries = chunk.filter(isManifestEntry);
@@ -85,7 +85,7 @@ export class RecordWriter {
     );
   }
 
-  private async saveEntries(entries: ManifestEntry[], source: RecordSource): Promise<void> {
+  private async saveEntries(entries: ManifestEntry[], source: RecordPosition): Promise<void> {
     const entriesByHash = new Map(entries.map((entry) => [entry.hash, entry]));
     const newerRows = await this.database.selectRows<{ id: string }>(
       `select id from manifest_records where id in ${JSON_LIST} and segment_index > ?`,

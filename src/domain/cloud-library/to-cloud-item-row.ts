@@ -6,6 +6,7 @@ import {
   findLatestResource,
   getEntryCaptureTime,
   listStoredFiles,
+  sumStoredByteCounts,
   type ManifestEntry,
 } from './manifest-entry';
 
@@ -31,7 +32,7 @@ export function toCloudItemRow(entry: ManifestEntry): CloudItemRow {
     is_favourite: toSqlBoolean(entry.favourite),
     visibility: getVisibility(entry),
     quality: entry.quality,
-    byte_count: listStoredFiles(entry).reduce((sum, file) => sum + file.bytes, 0),
+    byte_count: sumStoredByteCounts(listStoredFiles(entry)),
     thumb_blob_id: entry.thumbBlobId,
     thumbhash: entry.thumbhash,
   };

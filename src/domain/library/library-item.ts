@@ -6,7 +6,7 @@ import type { MediaKind } from '../ports/media-library';
 export type ItemId = string;
 
 /** Whether an item is uploading right now is in `BackupEngine.activity`. */
-export type BackupState = 'none' | 'queued' | 'done' | 'failed';
+export type ItemBackupState = 'none' | 'queued' | 'done' | 'failed';
 
 /** A tile of any grid: a phone asset, a cloud record, or both. */
 export interface LibraryItem extends CaptureTime {
@@ -28,7 +28,7 @@ export interface LibraryItem extends CaptureTime {
   isLivePhoto: boolean;
   isFavourite: boolean;
   isTrashed: boolean;
-  backupState: BackupState;
+  backupState: ItemBackupState;
   /** Of the cloud copy. */
   quality: Quality | null;
   thumbBlobId: string | null;

@@ -9,7 +9,7 @@ import { runInScratchDirectory } from '../run-in-scratch-directory';
 import type { Worker } from '../worker';
 import { splitFileName, toSafeFileName } from './file-names';
 import { CloudFileLoader, type ItemPart, type LocalFile } from './media-cache/cloud-file-loader';
-import { copyPhoneFile } from './media-cache/copy-phone-file';
+import { copyItemPart } from './media-cache/copy-item-part';
 import { FileCache } from './media-cache/file-cache';
 import { ThumbnailLoader } from './media-cache/thumbnail-loader';
 import { runWithAbortController } from './run-with-abort-controller';
@@ -179,7 +179,7 @@ export class MediaLoader implements MediaSources, Worker {
     const { services } = this.context;
     return runInScratchDirectory(services, async (directory) => {
       const destinationPath = `${directory}/copy`;
-      const copiedFile = await copyPhoneFile(services, { assetId, part, destinationPath, signal });
+      const copiedFile = await copyItemPart(services, { assetId, part, destinationPath, signal });
       if (!copiedFile) return null;
       const { extension } = splitFileName(copiedFile.fileName);
       const name = createId(services.cryptography) + extension.toLowerCase();

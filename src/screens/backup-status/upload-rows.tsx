@@ -21,7 +21,7 @@ import { UPLOAD_FAILURE_MESSAGES } from './upload-failure-messages';
 
 type CurrentUpload = NonNullable<BackupActivity['current']>;
 
-function describeItem(item: LibraryItem): string {
+function getRowTitle(item: LibraryItem): string {
   return `${item.kind === 'video' ? 'Video' : 'Photo'} · ${formatShortDateTime(item)}`;
 }
 
@@ -59,7 +59,7 @@ export function CurrentUploadSection(): ReactElement | null {
         <RowThumbnail source={library.mediaSources.getAvailableThumbnail(item)} />
         <View style={styles.details}>
           <View>
-            <AppText>{describeItem(item)}</AppText>
+            <AppText>{getRowTitle(item)}</AppText>
             <AppText variant="bodySmall" color="textSecondary" isTabular>
               {label}
             </AppText>
@@ -76,7 +76,7 @@ export function FailedUploadRow({ item, reason }: FailedUpload): ReactElement {
   const runAction = useRunAction();
   const isLargeText = useIsLargeText();
   const { assetId } = item;
-  const title = describeItem(item);
+  const title = getRowTitle(item);
   return (
     <ValueRow
       leading={

@@ -1,8 +1,8 @@
-import type { BackupState, LibraryItem } from '../../domain/library/library-item';
+import type { ItemBackupState, LibraryItem } from '../../domain/library/library-item';
 import { formatDateTime } from '../../ui/format/dates';
 import { formatSpokenDuration } from '../../ui/format/durations';
 
-const BACKUP_LABELS: Record<BackupState | 'uploading', string> = {
+const BACKUP_LABELS: Record<ItemBackupState | 'uploading', string> = {
   none: 'not backed up',
   queued: 'queued',
   uploading: 'uploading',
@@ -13,7 +13,7 @@ const BACKUP_LABELS: Record<BackupState | 'uploading', string> = {
 /** For the screen reader: "Video, 42 seconds, 3 May 2026, 10:12, favourite, backed up". */
 export function describeItem(
   item: LibraryItem,
-  backupState: BackupState | 'uploading' | null,
+  backupState: ItemBackupState | 'uploading' | null,
 ): string {
   const isVideo = item.kind === 'video';
   const photoKind = item.isLivePhoto ? 'Live Photo' : 'Photo';

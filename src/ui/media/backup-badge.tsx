@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import type { BackupState } from '../../domain/library/library-item';
+import type { ItemBackupState } from '../../domain/library/library-item';
 import { AppText } from '../app-text';
 import { Icon } from '../icon';
 import { useTheme } from '../theme/theme';
@@ -20,7 +20,7 @@ const RING_RADIUS = RING_CENTER - mediaSizes.ringStroke / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 interface BackupBadgeProps {
-  backupState: BackupState;
+  backupState: ItemBackupState;
   /** From 0 to 1 while the item uploads, else undefined. */
   uploadProgress: number | undefined;
 }

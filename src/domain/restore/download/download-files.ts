@@ -1,4 +1,4 @@
-import type { StoredFile } from '../../cloud-library/manifest-entry';
+import { sumStoredByteCounts, type StoredFile } from '../../cloud-library/manifest-entry';
 import { isCodeHostError } from '../../ports/code-host-error';
 import type { FileStore } from '../../ports/file-store';
 import type { TransferOptions } from '../../ports/http-transport';
@@ -13,10 +13,6 @@ export interface FilesDownload extends TransferOptions {
   directory: string;
 }
 
-export function sumByteCounts(files: StoredFile[]): number {
-  return files.reduce((sum, file) => sum + file.bytes, 0);
-}
-
 class FileDownloader {
   private readonly copies = new Map<StoredFile, LocalCopy>();
   private readonly totalByteCount: number;
@@ -28,7 +24,7 @@ class FileDownloader {
     private readonly fileStore: FileStore,
     private readonly download: FilesDownload,
   ) {
-    this.totalByteCount = sumByteCounts(download.files);
+    this.totalByteCount = sumStoredByteCounts(download.files);
   }
 
   async downloadAll(): Promise<DownloadedFiles> {

@@ -1,11 +1,11 @@
 import type { RepositoryAccess } from '../../account/repository-access';
-import type { StoredFile } from '../../cloud-library/manifest-entry';
+import { sumStoredByteCounts, type StoredFile } from '../../cloud-library/manifest-entry';
 import { throwIfAborted } from '../../ports/abort-error';
 import type { Services } from '../../ports/services';
 import { runInScratchDirectory } from '../../run-in-scratch-directory';
 import type { StorageLimits } from '../../storage-limits';
 import { runWithAbortController } from '../run-with-abort-controller';
-import { downloadFiles, sumByteCounts } from './download-files';
+import { downloadFiles } from './download-files';
 import type { DownloadedFiles } from './downloaded-files';
 
 /** A second download keeps the link busy while the first waits for a response or unpacks one. */
@@ -57,7 +57,7 @@ async function* groupIntoBatches<Item extends DownloadItem>(
   let items: Item[] = [];
   let byteCount = 0;
   for await (const item of allItems) {
-    const itemByteCount = sumByteCounts(item.files);
+    const itemByteCount = sumStoredByteCounts(item.files);
     const isFull =
       byteCount + itemByteCount > targetByteCount || items.length >= limits.maxBatchItemCount;
     if (isFull && items.length > 0) {

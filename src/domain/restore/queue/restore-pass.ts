@@ -1,29 +1,32 @@
 import type { AppContext } from '../../app-context';
-import type { ManifestEntry, StoredFile } from '../../cloud-library/manifest-entry';
+import {
+  sumStoredByteCounts,
+  type ManifestEntry,
+  type StoredFile,
+} from '../../cloud-library/manifest-entry';
 import { classifyFailure, DamagedFileError } from '../../failure';
 import { hasLibraryAccess } from '../../has-library-access';
 import { throwIfAborted } from '../../ports/abort-error';
 import { StorageFullError } from '../../ports/file-store';
-import { sumByteCounts } from '../download/download-files';
 import { downloadInBatches } from '../download/download-in-batches';
 import { PurgedFileError, type DownloadedFiles } from '../download/downloaded-files';
 import { getRestoredFileName } from '../file-names';
 import { recordDamage, type SuspectFile } from '../record-damage';
 import { PhoneFileFinder } from './phone-file-finder';
-import type { JobOutcome, QueuedJob, RestoreQueue } from './restore-queue';
+import type { JobOutcome, QueuedRestoreJob, RestoreQueue } from './restore-queue';
 
 /** An item is on disk twice while it is saved: as the download, and in the phone library. */
 const REQUIRED_SPACE_FACTOR = 2;
 
 interface RestoreItem {
-  job: QueuedJob;
+  job: QueuedRestoreJob;
   entry: ManifestEntry;
   /** The parts that the phone lacks. */
   files: StoredFile[];
 }
 
 interface DamagedPart extends SuspectFile {
-  job: QueuedJob;
+  job: QueuedRestoreJob;
   error: DamagedFileError;
 }
 
@@ -82,7 +85,10 @@ export class RestorePass {
   }
 
   /** Returns null when the job needs no download in this pass. */
-  private async prepareItem(job: QueuedJob, entry?: ManifestEntry): Promise<RestoreItem | null> {
+  private async prepareItem(
+    job: QueuedRestoreJob,
+    entry?: ManifestEntry,
+  ): Promise<RestoreItem | null> {
     if (!entry || (await this.isTrashedOrDeleted(job))) {
       await this.queue.removeQueuedJob(job);
       return null;
@@ -96,7 +102,7 @@ export class RestorePass {
     return (await this.canFit(files)) ? { job, entry, files } : null;
   }
 
-  private async isTrashedOrDeleted(job: QueuedJob): Promise<boolean> {
+  private async isTrashedOrDeleted(job: QueuedRestoreJob): Promise<boolean> {
     const rowCount = await this.context.database.selectNumber(
       "select count(*) from cloud_items where id = ? and visibility != 'visible'",
       [job.id],
@@ -106,7 +112,7 @@ export class RestorePass {
 
   private async canFit(files: StoredFile[]): Promise<boolean> {
     const freeByteCount = await this.context.services.fileStore.getFreeByteCount();
-    const isFitting = sumByteCounts(files) * REQUIRED_SPACE_FACTOR <= freeByteCount;
+    const isFitting = sumStoredByteCounts(files) * REQUIRED_SPACE_FACTOR <= freeByteCount;
     this.hasOversizedItem ||= !isFitting;
     return isFitting;
   }
@@ -155,7 +161,7 @@ export class RestorePass {
 
   /** Returns null when `step` failed the job. */
   private async runForJob<Result>(
-    job: QueuedJob,
+    job: QueuedRestoreJob,
     step: () => Promise<Result>,
   ): Promise<Result | null> {
     try {
@@ -167,14 +173,14 @@ export class RestorePass {
   }
 
   /** Rethrows an error that is not this item's own, which ends the pass with the job queued. */
-  private async failJob(job: QueuedJob, error: unknown): Promise<void> {
+  private async failJob(job: QueuedRestoreJob, error: unknown): Promise<void> {
     throwIfAborted(this.options.signal);
     if (error instanceof StorageFullError || error instanceof PurgedFileError) throw error;
     if (!hasLibraryAccess(await this.context.services.mediaLibrary.getPermission())) throw error;
     await this.finishJob(job, { status: 'failed', failure: classifyFailure(error) });
   }
 
-  private async finishJob(job: QueuedJob, outcome: JobOutcome): Promise<void> {
+  private async finishJob(job: QueuedRestoreJob, outcome: JobOutcome): Promise<void> {
     await this.queue.finishJob(job, outcome);
     this.options.onJobFinished();
   }

@@ -10,7 +10,7 @@ import type { Failure } from '../../failure';
 import { ROWS_PER_TASK } from '../../split-into-chunks';
 import type { ScopeItem } from './list-scope-items';
 
-export type QueuedJob = Pick<RestoreJobRow, 'id' | 'taken_at_ms' | 'byte_count'>;
+export type QueuedRestoreJob = Pick<RestoreJobRow, 'id' | 'taken_at_ms' | 'byte_count'>;
 
 export type JobOutcome =
   { status: 'restored' | 'skipped' } | { status: 'failed'; failure: Failure };
@@ -21,13 +21,13 @@ export interface FailedRestore {
   failure: Failure;
 }
 
-export interface QueueTotals {
+export interface RestoreTotals {
   itemCounts: Record<RestoreJobStatus, number>;
   totalByteCount: number;
   finishedByteCount: number;
 }
 
-function createEmptyTotals(): QueueTotals {
+function createEmptyTotals(): RestoreTotals {
   return {
     itemCounts: { queued: 0, restored: 0, skipped: 0, failed: 0 },
     totalByteCount: 0,
@@ -79,13 +79,13 @@ export class RestoreQueue {
   }
 
   /** Newest first, one page at a time. */
-  async *listQueuedJobs(): AsyncGenerator<QueuedJob[]> {
-    let lastJob: Omit<QueuedJob, 'byte_count'> | undefined = {
+  async *listQueuedJobs(): AsyncGenerator<QueuedRestoreJob[]> {
+    let lastJob: Omit<QueuedRestoreJob, 'byte_count'> | undefined = {
       id: '',
       taken_at_ms: Number.MAX_SAFE_INTEGER,
     };
     while (lastJob) {
-      const jobs: QueuedJob[] = await this.database.selectRows(
+      const jobs: QueuedRestoreJob[] = await this.database.selectRows(
         `select id, taken_at_ms, byte_count from restore_jobs
          where status = 'queued' and (taken_at_ms, id) < (?, ?)
          order by taken_at_ms desc, id desc limit ?`,
@@ -96,7 +96,7 @@ export class RestoreQueue {
     }
   }
 
-  async finishJob(job: QueuedJob, outcome: JobOutcome): Promise<void> {
+  async finishJob(job: QueuedRestoreJob, outcome: JobOutcome): Promise<void> {
     const failureJson = outcome.status === 'failed' ? JSON.stringify(outcome.failure) : null;
     await this.database.executeStatements([
       {
@@ -110,7 +110,7 @@ export class RestoreQueue {
     this.totals.finishedByteCount += job.byte_count;
   }
 
-  async removeQueuedJob(job: QueuedJob): Promise<void> {
+  async removeQueuedJob(job: QueuedRestoreJob): Promise<void> {
     await this.database.executeStatements([createDeleteStatement('restore_jobs', [job.id])]);
     this.totals.itemCounts.queued -= 1;
     this.totals.totalByteCount -= job.byte_count;

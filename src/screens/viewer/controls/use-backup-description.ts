@@ -7,7 +7,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Trash from 'lucide-react-native/icons/trash';
 import { useStore } from 'zustand';
 
-import type { BackupState, LibraryItem } from '../../../domain/library/library-item';
+import type { ItemBackupState, LibraryItem } from '../../../domain/library/library-item';
 import { useApp } from '../../shell/use-app';
 
 interface BackupDescription {
@@ -15,7 +15,7 @@ interface BackupDescription {
   label: string;
 }
 
-const DESCRIPTIONS: Record<BackupState | 'uploading' | 'trashed', BackupDescription> = {
+const DESCRIPTIONS: Record<ItemBackupState | 'uploading' | 'trashed', BackupDescription> = {
   none: { icon: CloudOff, label: 'Not backed up' },
   queued: { icon: Clock, label: 'Waiting to back up' },
   uploading: { icon: CloudUpload, label: 'Backing up' },

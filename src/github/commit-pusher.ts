@@ -20,7 +20,7 @@ interface PackedCommit {
 }
 
 /** Makes a commit without a clone: one push of the new blobs, the changed trees and the commit. */
-export class CommitWriter {
+export class CommitPusher {
   constructor(
     private readonly services: LocalServices,
     private readonly remote: GitRemote,

@@ -13,7 +13,7 @@ interface PhoneCopy {
   signal: AbortSignal;
 }
 
-async function copyPart(
+async function copyFromLibrary(
   { mediaLibrary }: Services,
   { assetId, part, destinationPath }: PhoneCopy,
 ): Promise<CopiedFile | null> {
@@ -30,7 +30,7 @@ async function copyPart(
 }
 
 /** Returns null when the phone does not have that part. An abort does not stop the native copy. */
-export async function copyPhoneFile(
+export async function copyItemPart(
   services: Services,
   copy: PhoneCopy,
 ): Promise<CopiedFile | null> {
@@ -42,7 +42,7 @@ export async function copyPhoneFile(
       if (copy.part === 'pairedVideo') {
         cancelTimer = services.clock.setTimer(PAIRED_VIDEO_TIMEOUT_MS, () => resolve(null));
       }
-      copyPart(services, copy).then(resolve, reject);
+      copyFromLibrary(services, copy).then(resolve, reject);
     });
   } finally {
     cancelTimer?.();
