@@ -2,12 +2,12 @@ import { CodeHostError } from '../domain/ports/code-host-error';
 import type { TransferOptions } from '../domain/ports/http-transport';
 import type { BlobDownload } from '../domain/ports/repository-client';
 import { catchNotFound } from './catch-not-found';
+import type { GitHubServices } from './github-services';
 import type { GitRemote } from './git/git-remote';
 import { getObjectFile, readObjectFile } from './git/object-file';
 import { splitPath } from './git/split-path';
-import type { GitHubServices } from './github-services';
 import { resolveAllowedUrl } from './http/resolve-allowed-url';
-import { CommitListSchema, ContentSchema } from './rest/response-schemas';
+import { commitListSchema, contentSchema } from './rest/response-schemas';
 import { PAGE_SIZE, type RestClient, type RestRequest } from './rest/rest-client';
 import type { TreeReader } from './tree-reader';
 
@@ -43,7 +43,7 @@ export class ContentReader {
   async listFileHistory(commitId: string, path: string): Promise<string[]> {
     const query = { sha: commitId, path, per_page: String(PAGE_SIZE) };
     const request = { path: `${this.repositoryPath}/commits`, query };
-    const commits = await this.restClient.requestJson(request, CommitListSchema);
+    const commits = await this.restClient.requestJson(request, commitListSchema);
     return commits.map((commit) => commit.sha);
   }
 
@@ -69,7 +69,7 @@ export class ContentReader {
   async getFileUrl(commitId: string, path: string): Promise<string> {
     const { apiOrigin, downloadOrigins } = this.services.hosts;
     const request = this.buildContentRequest(commitId, path, 'object');
-    const { download_url: url } = await this.restClient.requestJson(request, ContentSchema);
+    const { download_url: url } = await this.restClient.requestJson(request, contentSchema);
     if (url === null) throw new CodeHostError('notFound', `${path} is not a file in ${commitId}`);
     return resolveAllowedUrl(url, apiOrigin, downloadOrigins).href;
   }

@@ -6,12 +6,12 @@ import type {
 } from '../domain/ports/code-host';
 import type { RepositoryClient } from '../domain/ports/repository-client';
 import { catchNotFound } from './catch-not-found';
-import { GitRemote } from './git/git-remote';
 import { GitHubRepositoryClient } from './github-repository-client';
 import type { GitHubServices } from './github-services';
+import { GitRemote } from './git/git-remote';
 import { AuthorizedHttpClient } from './http/authorized-http-client';
 import { formatRepositoryPath } from './rest/format-repository-path';
-import { RepositorySchema, UserSchema } from './rest/response-schemas';
+import { repositorySchema, userSchema } from './rest/response-schemas';
 import { RestClient } from './rest/rest-client';
 
 export class GitHubSession implements CodeHostSession {
@@ -27,23 +27,23 @@ export class GitHubSession implements CodeHostSession {
   }
 
   getUser(): Promise<CodeHostUser> {
-    return this.restClient.requestJson({ path: '/user' }, UserSchema);
+    return this.restClient.requestJson({ path: '/user' }, userSchema);
   }
 
   findRepository(ownerLogin: string, name: string): Promise<Repository | null> {
     const path = formatRepositoryPath(ownerLogin, name);
-    return catchNotFound(this.restClient.requestJson({ path }, RepositorySchema));
+    return catchNotFound(this.restClient.requestJson({ path }, repositorySchema));
   }
 
   findRepositoryById(id: number): Promise<Repository | null> {
     // The OpenAPI description omits this path, but it is where a renamed repository redirects.
     const path = `/repositories/${id}`;
-    return catchNotFound(this.restClient.requestJson({ path }, RepositorySchema));
+    return catchNotFound(this.restClient.requestJson({ path }, repositorySchema));
   }
 
   createRepository(name: string): Promise<Repository> {
     const parameters = { name, private: true, auto_init: true };
-    return this.restClient.postJson('/user/repos', parameters, RepositorySchema);
+    return this.restClient.postJson('/user/repos', parameters, repositorySchema);
   }
 
   openRepository(repository: Repository): RepositoryClient {

@@ -21,20 +21,20 @@ const MISCONFIGURATION_CODES = [
   'unsupported_grant_type',
 ];
 
-const TextSchema = v.pipe(v.string(), v.nonEmpty());
-const SecondsSchema = v.pipe(v.number(), v.minValue(0));
-const ErrorSchema = v.object({ error: TextSchema, interval: v.optional(SecondsSchema) });
-const DeviceCodeSchema = v.object({
-  device_code: TextSchema,
-  user_code: TextSchema,
-  verification_uri: TextSchema,
-  expires_in: SecondsSchema,
-  interval: SecondsSchema,
+const textSchema = v.pipe(v.string(), v.nonEmpty());
+const secondsSchema = v.pipe(v.number(), v.minValue(0));
+const errorSchema = v.object({ error: textSchema, interval: v.optional(secondsSchema) });
+const deviceCodeSchema = v.object({
+  device_code: textSchema,
+  user_code: textSchema,
+  verification_uri: textSchema,
+  expires_in: secondsSchema,
+  interval: secondsSchema,
 });
-const TokensSchema = v.object({
-  access_token: TextSchema,
-  refresh_token: v.optional(TextSchema),
-  expires_in: v.optional(SecondsSchema),
+const tokensSchema = v.object({
+  access_token: textSchema,
+  refresh_token: v.optional(textSchema),
+  expires_in: v.optional(secondsSchema),
 });
 
 /** The OAuth device flow, which needs no client secret. `CodeHost` documents each method. */
@@ -45,7 +45,7 @@ export class OAuthClient {
   ) {}
 
   async requestDeviceCode(): Promise<DeviceCode> {
-    const body = await this.postForm(DEVICE_CODE_PATH, { scope: SCOPE }, DeviceCodeSchema);
+    const body = await this.postForm(DEVICE_CODE_PATH, { scope: SCOPE }, deviceCodeSchema);
     if ('error' in body) throw createOAuthError(body.error);
 
     const { webOrigin } = this.services.hosts;
@@ -63,7 +63,7 @@ export class OAuthClient {
       grant_type: 'urn:ietf:params:oauth:grant-type:device_code',
       device_code: deviceCode,
     };
-    const body = await this.postForm(TOKEN_PATH, parameters, TokensSchema);
+    const body = await this.postForm(TOKEN_PATH, parameters, tokensSchema);
     if (!('error' in body)) return { status: 'approved', tokens: this.convertTokens(body) };
 
     switch (body.error) {
@@ -85,11 +85,11 @@ export class OAuthClient {
 
   async refreshTokens(refreshToken: string): Promise<Tokens | null> {
     const parameters = { grant_type: 'refresh_token', refresh_token: refreshToken };
-    const body = await this.postForm(TOKEN_PATH, parameters, TokensSchema);
+    const body = await this.postForm(TOKEN_PATH, parameters, tokensSchema);
     return 'error' in body ? null : this.convertTokens(body);
   }
 
-  private convertTokens(body: v.InferOutput<typeof TokensSchema>): Tokens {
+  private convertTokens(body: v.InferOutput<typeof tokensSchema>): Tokens {
     const nowMs = this.services.clock.getTimeMs();
     return {
       accessToken: body.access_token,
@@ -102,7 +102,7 @@ export class OAuthClient {
     path: string,
     parameters: Record<string, string>,
     successSchema: Schema,
-  ): Promise<v.InferOutput<Schema> | v.InferOutput<typeof ErrorSchema>> {
+  ): Promise<v.InferOutput<Schema> | v.InferOutput<typeof errorSchema>> {
     if (!this.clientId) throw createMisconfigurationError('clientId is not set');
 
     const operation = `POST ${path}`;
@@ -119,7 +119,7 @@ export class OAuthClient {
     if (!OAUTH_RESPONSE_STATUSES.includes(response.status)) {
       throw classifyResponse(operation, response, this.services.clock.getTimeMs());
     }
-    return parseJsonBody(operation, response, v.union([ErrorSchema, successSchema]));
+    return parseJsonBody(operation, response, v.union([errorSchema, successSchema]));
   }
 }
 

@@ -5,7 +5,7 @@ import type { GitRemote } from './git/git-remote';
 import { splitPath } from './git/split-path';
 import { isDirectory, isFile, type TreeEntry } from './git/tree';
 import { TreeCache } from './git/tree-cache';
-import { TreeSchema } from './rest/response-schemas';
+import { treeSchema } from './rest/response-schemas';
 import type { RestClient } from './rest/rest-client';
 
 /** Reads the directories of one repository. A commit id stands for the commit's root tree. */
@@ -54,7 +54,7 @@ export class TreeReader {
   private async downloadTree(objectId: string, signal?: AbortSignal): Promise<TreeEntry[]> {
     assertObjectId(objectId, 'notFound');
     const path = `${this.repositoryPath}/git/trees/${objectId}`;
-    const listing = await catchNotFound(this.restClient.requestJson({ path, signal }, TreeSchema));
+    const listing = await catchNotFound(this.restClient.requestJson({ path, signal }, treeSchema));
     if (listing && !listing.truncated) return listing.tree;
 
     // A commit built on a partial listing would delete files, and the REST API answers 404 for an

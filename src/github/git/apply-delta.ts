@@ -1,8 +1,8 @@
 import type { ByteRange, FileStore } from '../../domain/ports/file-store';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import type { LocalServices } from '../github-services';
-import { createInvalidResponseError } from '../invalid-response-error';
 import type { ByteReader } from './byte-reader';
-import { type ContentSink, type ObjectFile, writeObjectFile } from './object-file';
+import { writeObjectFile, type ContentSink, type ObjectFile } from './object-file';
 import { readDeltaByteCount } from './pack-format';
 import type { TimeSlicer } from './time-slicer';
 

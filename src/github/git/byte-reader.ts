@@ -1,6 +1,6 @@
 import { concatBytes } from '../../domain/concat-bytes';
 import type { FileStore } from '../../domain/ports/file-store';
-import { createInvalidResponseError } from '../invalid-response-error';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 
 const FILE_CHUNK_BYTE_COUNT = 1024 * 1024;
 

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate';
 
-import { createInvalidResponseError } from '../invalid-response-error';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 
 export interface Commit {
   treeId: string;

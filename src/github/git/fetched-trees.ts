@@ -1,8 +1,8 @@
 import { CodeHostError } from '../../domain/ports/code-host-error';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import type { LocalServices } from '../github-services';
-import { createInvalidResponseError } from '../invalid-response-error';
 import { decodeCommitTreeId } from './commit';
-import { getObjectFile, type ObjectFiles, readObjectFile } from './object-file';
+import { getObjectFile, readObjectFile, type ObjectFiles } from './object-file';
 import { TimeSlicer } from './time-slicer';
 import { decodeTree, isDirectory, isFile, type TreeEntry } from './tree';
 

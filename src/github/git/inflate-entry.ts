@@ -1,6 +1,6 @@
 import { Z_NO_FLUSH, Z_OK, Z_STREAM_END, zlibInflate, zlibInflateInit2, ZStream } from 'pako';
 
-import { createInvalidResponseError } from '../invalid-response-error';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import type { ByteReader } from './byte-reader';
 import type { ContentSink } from './object-file';
 

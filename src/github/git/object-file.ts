@@ -1,7 +1,7 @@
 import { concatBytes } from '../../domain/concat-bytes';
 import type { FileStore } from '../../domain/ports/file-store';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import type { LocalServices } from '../github-services';
-import { createInvalidResponseError } from '../invalid-response-error';
 import { BufferedFileWriter } from './buffered-file-writer';
 import {
   computeObjectId,

@@ -1,7 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import { createDataView } from '../../domain/create-data-view';
-import { createInvalidResponseError } from '../invalid-response-error';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import type { ByteReader } from './byte-reader';
 import type { ObjectType } from './git-object';
 

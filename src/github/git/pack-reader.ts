@@ -1,17 +1,17 @@
 import { hex } from '@scure/base';
 
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import type { LocalServices } from '../github-services';
-import { createInvalidResponseError } from '../invalid-response-error';
 import { applyDelta } from './apply-delta';
 import { BufferedFileWriter } from './buffered-file-writer';
 import { ByteReader } from './byte-reader';
 import { OBJECT_ID_BYTE_COUNT } from './git-object';
 import { inflateEntry } from './inflate-entry';
 import {
+  writeObjectFile,
   type ContentSink,
   type ObjectFile,
   type ObjectFiles,
-  writeObjectFile,
 } from './object-file';
 import { readBaseDistance, readEntryHeader, readPackHeader } from './pack-format';
 import type { TimeSlicer } from './time-slicer';

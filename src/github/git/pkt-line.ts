@@ -1,7 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import { concatBytes } from '../../domain/concat-bytes';
-import { createInvalidResponseError } from '../invalid-response-error';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import type { ByteReader } from './byte-reader';
 
 const LENGTH_BYTE_COUNT = 4;

@@ -2,7 +2,7 @@ import { hex } from '@scure/base';
 import { strFromU8, strToU8 } from 'fflate';
 
 import { concatBytes } from '../../domain/concat-bytes';
-import { createInvalidResponseError } from '../invalid-response-error';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import { OBJECT_ID_BYTE_COUNT } from './git-object';
 import type { TimeSlicer } from './time-slicer';
 

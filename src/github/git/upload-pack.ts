@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate';
 
 import { concatBytes } from '../../domain/concat-bytes';
 import { CodeHostError } from '../../domain/ports/code-host-error';
-import { createInvalidResponseError } from '../invalid-response-error';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import { ByteReader } from './byte-reader';
 import { assertObjectId } from './git-object';
 import {

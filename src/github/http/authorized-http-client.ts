@@ -4,11 +4,11 @@ import { strToU8 } from 'fflate';
 import type { AccessTokenProvider } from '../../domain/ports/code-host';
 import { CodeHostError } from '../../domain/ports/code-host-error';
 import type { HttpResponse } from '../../domain/ports/http-transport';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import type { GitHubServices } from '../github-services';
-import { createInvalidResponseError } from '../invalid-response-error';
 import { classifyResponse, isSuccessful } from './classify-response';
 import { resolveAllowedUrl } from './resolve-allowed-url';
-import { type GitHubRequest, sendRequest } from './send-request';
+import { sendRequest, type GitHubRequest } from './send-request';
 
 const REDIRECT_STATUSES = [301, 302, 307, 308];
 const MAX_REDIRECT_COUNT = 5;

@@ -2,9 +2,9 @@ import { strFromU8 } from 'fflate';
 import * as v from 'valibot';
 
 import type { HttpResponse } from '../../domain/ports/http-transport';
-import { createInvalidResponseError } from '../invalid-response-error';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 
-const JsonSchema = v.pipe(v.string(), v.parseJson());
+const jsonSchema = v.pipe(v.string(), v.parseJson());
 
 /** The error names the invalid field but neither its value nor a cause, which can hold a token. */
 export function parseJsonBody<Schema extends v.GenericSchema>(
@@ -12,7 +12,7 @@ export function parseJsonBody<Schema extends v.GenericSchema>(
   response: HttpResponse,
   schema: Schema,
 ): v.InferOutput<Schema> {
-  const json = v.safeParse(JsonSchema, strFromU8(response.body));
+  const json = v.safeParse(jsonSchema, strFromU8(response.body));
   if (!json.success) throw createInvalidResponseError(`${operation} returned invalid JSON`);
 
   const result = v.safeParse(schema, json.output, { abortEarly: true });

@@ -1,4 +1,4 @@
-import { createInvalidResponseError } from '../invalid-response-error';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 
 /** Resolves a URL from a response against `baseUrl`, and refuses an origin that is not allowed. */
 export function resolveAllowedUrl(url: string, baseUrl: string, allowedOrigins: string[]): URL {

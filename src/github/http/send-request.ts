@@ -2,8 +2,8 @@ import { throwIfAborted } from '../../domain/ports/abort-error';
 import { CodeHostError } from '../../domain/ports/code-host-error';
 import { StorageFullError } from '../../domain/ports/file-store';
 import type { HttpRequest, HttpResponse, HttpTransport } from '../../domain/ports/http-transport';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import type { GitHubServices } from '../github-services';
-import { createInvalidResponseError } from '../invalid-response-error';
 import { STALL_TIMEOUT_MS, startStallTimer } from './start-stall-timer';
 
 /** The limit for a response that is held in memory. `albums.json` can reach 10 MB. */

@@ -8,11 +8,11 @@ import type {
   ReleaseAsset,
 } from '../../domain/ports/repository-client';
 import { catchNotFound } from '../catch-not-found';
+import { createInvalidResponseError } from '../create-invalid-response-error';
 import type { GitHubServices } from '../github-services';
 import { classifyResponse, isSuccessful } from '../http/classify-response';
 import { sendRequest } from '../http/send-request';
-import { createInvalidResponseError } from '../invalid-response-error';
-import { ReleaseAssetSchema, ReleaseSchema } from './response-schemas';
+import { releaseAssetSchema, releaseSchema } from './response-schemas';
 import type { RestClient } from './rest-client';
 
 const MAX_ASSET_BYTE_COUNT = 2 * 1024 ** 3 - 1;
@@ -33,21 +33,21 @@ export class ReleaseClient {
   }
 
   listReleases(): Promise<Release[]> {
-    return this.restClient.listAllPages(this.releasesPath, ReleaseSchema);
+    return this.restClient.listAllPages(this.releasesPath, releaseSchema);
   }
 
   findRelease(tag: string): Promise<Release | null> {
     const path = `${this.releasesPath}/tags/${encodeURIComponent(tag)}`;
-    return catchNotFound(this.restClient.requestJson({ path }, ReleaseSchema));
+    return catchNotFound(this.restClient.requestJson({ path }, releaseSchema));
   }
 
   createRelease(tag: string): Promise<Release> {
-    return this.restClient.postJson(this.releasesPath, { tag_name: tag, name: tag }, ReleaseSchema);
+    return this.restClient.postJson(this.releasesPath, { tag_name: tag, name: tag }, releaseSchema);
   }
 
   listAssets(releaseId: number): Promise<ReleaseAsset[]> {
     const path = `${this.releasesPath}/${releaseId}/assets`;
-    return this.restClient.listAllPages(path, ReleaseAssetSchema);
+    return this.restClient.listAllPages(path, releaseAssetSchema);
   }
 
   async uploadAsset(upload: AssetUpload): Promise<ReleaseAsset> {
@@ -68,7 +68,7 @@ export class ReleaseClient {
         signal,
         onProgress,
       },
-      ReleaseAssetSchema,
+      releaseAssetSchema,
     );
   }
 

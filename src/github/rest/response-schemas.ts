@@ -7,18 +7,18 @@ import { DIRECTORY_MODE, type TreeEntry } from '../git/tree';
 
 const SHA256_DIGEST_PREFIX = 'sha256:';
 
-const IdSchema = v.pipe(v.number(), v.safeInteger());
-const NameSchema = v.pipe(v.string(), v.nonEmpty());
-const ObjectIdSchema = v.pipe(v.string(), v.regex(OBJECT_ID_PATTERN));
+const idSchema = v.pipe(v.number(), v.safeInteger());
+const nameSchema = v.pipe(v.string(), v.nonEmpty());
+const objectIdSchema = v.pipe(v.string(), v.regex(OBJECT_ID_PATTERN));
 
-export const UserSchema = v.object({ id: IdSchema, login: NameSchema });
+export const userSchema = v.object({ id: idSchema, login: nameSchema });
 
-export const RepositorySchema = v.pipe(
+export const repositorySchema = v.pipe(
   v.object({
-    id: IdSchema,
-    owner: UserSchema,
-    name: NameSchema,
-    default_branch: NameSchema,
+    id: idSchema,
+    owner: userSchema,
+    name: nameSchema,
+    default_branch: nameSchema,
     private: v.boolean(),
     archived: v.boolean(),
     html_url: v.string(),
@@ -34,8 +34,8 @@ export const RepositorySchema = v.pipe(
   })),
 );
 
-const TreeEntrySchema = v.pipe(
-  v.object({ path: NameSchema, mode: v.pipe(v.string(), v.octal()), sha: ObjectIdSchema }),
+const treeEntrySchema = v.pipe(
+  v.object({ path: nameSchema, mode: v.pipe(v.string(), v.octal()), sha: objectIdSchema }),
   v.transform((entry): TreeEntry => ({
     name: entry.path,
     // The API pads the mode to six digits, which `git fsck` rejects in a tree object.
@@ -44,15 +44,15 @@ const TreeEntrySchema = v.pipe(
   })),
 );
 
-export const TreeSchema = v.object({ tree: v.array(TreeEntrySchema), truncated: v.boolean() });
+export const treeSchema = v.object({ tree: v.array(treeEntrySchema), truncated: v.boolean() });
 
-export const CommitListSchema = v.array(v.object({ sha: ObjectIdSchema }));
+export const commitListSchema = v.array(v.object({ sha: objectIdSchema }));
 
 /** A directory has no `download_url`. */
-export const ContentSchema = v.object({ download_url: v.nullish(v.string(), null) });
+export const contentSchema = v.object({ download_url: v.nullish(v.string(), null) });
 
-export const ReleaseSchema = v.pipe(
-  v.object({ id: IdSchema, tag_name: v.string(), immutable: v.optional(v.boolean(), false) }),
+export const releaseSchema = v.pipe(
+  v.object({ id: idSchema, tag_name: v.string(), immutable: v.optional(v.boolean(), false) }),
   v.transform((release): Release => ({
     id: release.id,
     tag: release.tag_name,
@@ -60,9 +60,9 @@ export const ReleaseSchema = v.pipe(
   })),
 );
 
-export const ReleaseAssetSchema = v.pipe(
+export const releaseAssetSchema = v.pipe(
   v.object({
-    id: IdSchema,
+    id: idSchema,
     name: v.string(),
     size: v.number(),
     digest: v.nullish(v.string()),
