@@ -66,7 +66,8 @@ async function browse(app: App): Promise<string[]> {
 async function provokeErrors(app: App, { server }: LocalHostPhone): Promise<unknown[]> {
   const errors: unknown[] = [];
   const recordError = (error: unknown): void => void errors.push(error);
-  const redirect = { type: 'fail', status: 302, headers: { location: 'https://other.invalid/' } };
+  const headers = { location: 'https://other.invalid/' };
+  const redirect = { type: 'fail', status: 302, headers } as const;
   const effects = [{ type: 'fail', status: 500 }, { type: 'drop' }, redirect] as const;
   for (const path of [/^\/repositories\//, /git-upload-pack/]) {
     for (const effect of effects) {

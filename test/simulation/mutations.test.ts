@@ -5,8 +5,16 @@ import { InvariantError, type Invariant } from './invariant-error';
 import { scenarioArbitrary } from './scenario';
 import { Simulation, type Mutation } from './simulation';
 
-const MAX_RUN_COUNT = 30;
+const MAX_RUN_COUNT = 100;
 const WRITE_DELAY_MS = 500;
+
+/** Every device acts at every step, which makes conflicts frequent. */
+const contendedScenario = scenarioArbitrary
+  .filter(({ devices }) => devices.length > 1)
+  .map((scenario) => ({
+    ...scenario,
+    steps: scenario.steps.map((step) => ({ ...step, deviceIndex: null })),
+  }));
 
 /**
  * Pushes on the head instead of replaying the change, when the commits since the expected head and
@@ -68,7 +76,7 @@ const writeRecordsBeforeAssets: Mutation =
 /** Runs scenarios until one violates `invariant`. Returns every invariant that was violated. */
 async function listViolations(mutation: Mutation, invariant: Invariant): Promise<Invariant[]> {
   const violations: Invariant[] = [];
-  for (const scenario of await fc.sample(scenarioArbitrary, { seed: 1, numRuns: MAX_RUN_COUNT })) {
+  for (const scenario of await fc.sample(contendedScenario, { seed: 1, numRuns: MAX_RUN_COUNT })) {
     try {
       await new Simulation(scenario, mutation).run();
     } catch (error) {

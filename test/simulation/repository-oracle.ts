@@ -25,10 +25,12 @@ export class RepositoryOracle {
   readonly albums: Album[];
 
   static fromFake(repository: FakeRepository): RepositoryOracle {
-    const files = repository.listPaths().map((path) => [path, repository.readFile(path)]);
+    const files = repository
+      .listPaths()
+      .map((path) => [path, repository.readFile(path) as Uint8Array] as const);
     const assets = repository.releases
       .listAssets()
-      .map(({ id, bytes, isComplete }) => [id, isComplete ? bytes : null]);
+      .map(({ id, bytes, isComplete }) => [id, isComplete ? bytes : null] as const);
     return new RepositoryOracle(new Map(files), new Map(assets));
   }
 

@@ -112,14 +112,14 @@ export class SimulatedDevice {
     settings,
   }: App): Promise<boolean> {
     const getStage = (): string => account.state.getState().stage;
-    if (getStage() === 'signedOut' || access.state.getState().isUnauthorized) {
+    const isUnauthorized =
+      access.state.getState().isUnauthorized ||
+      repositorySetup.state.getState().failure?.kind === 'unauthorized';
+    if (getStage() === 'signedOut' || isUnauthorized) {
       await account.signIn({ ...this.environment.server.issueTokens(), expiresAtMs: null });
       await access.resetState();
     }
     if (getStage() === 'repositorySetup') await repositorySetup.run();
-    if (repositorySetup.state.getState().failure?.kind === 'unauthorized') {
-      access.state.setState({ isUnauthorized: true });
-    }
     if (getStage() === 'backupSettings') {
       await settings.updateSettings({ quality: this.options.quality });
       await account.completeFirstRun();

@@ -27,7 +27,7 @@ const RECOVERY_ROUND_COUNT = 2;
 
 /** One run of a scenario: real apps and databases on simulated devices, in virtual time. */
 export class Simulation {
-  private readonly environment: Environment;
+  readonly environment: Environment;
   private readonly loop = new EventLoop();
   private readonly editLog = new EditLog();
   private readonly devices: SimulatedDevice[];
