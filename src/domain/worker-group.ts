@@ -28,13 +28,13 @@ export class WorkerGroup implements Worker {
 
   /** Call it whenever `shouldRun` may have changed. */
   updateWorkers(): Promise<void> {
-    return this.runExclusively(() => this.setRunning(this.isStarted && this.shouldRun()));
+    return this.runExclusively(() => this.setWorkersRunning(this.isStarted && this.shouldRun()));
   }
 
   async runWithoutWorkers(task: () => Promise<void>): Promise<void> {
     try {
       await this.runExclusively(async () => {
-        await this.setRunning(false);
+        await this.setWorkersRunning(false);
         await task();
       });
     } finally {
@@ -49,7 +49,7 @@ export class WorkerGroup implements Worker {
     }
   }
 
-  private async setRunning(isRunning: boolean): Promise<void> {
+  private async setWorkersRunning(isRunning: boolean): Promise<void> {
     if (isRunning === this.areWorkersRunning) return;
     this.areWorkersRunning = isRunning;
     // Together, because one worker can wait for a lock that another holds until it is aborted.

@@ -6,7 +6,7 @@ export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
 }
 
 /** Resolves to null when `operation` rejects because its path does not exist. */
-export async function catchMissingPath<T>(operation: Promise<T>): Promise<T | null> {
+export async function catchMissingPath<Result>(operation: Promise<Result>): Promise<Result | null> {
   try {
     return await operation;
   } catch (error) {

@@ -11,11 +11,11 @@ import { NODE_DIGEST_NAMES } from './node-cryptography';
 const CHUNK_BYTE_COUNT = 1024 * 1024;
 const WHOLE_FILE: ByteRange = { offset: 0, byteCount: Infinity };
 
-async function withFile<T>(
+async function runWithOpenFile<Result>(
   absolutePath: string,
   flags: string,
-  operation: (file: fs.FileHandle) => Promise<T>,
-): Promise<T> {
+  operation: (file: fs.FileHandle) => Promise<Result>,
+): Promise<Result> {
   const file = await fs.open(absolutePath, flags);
   try {
     return await operation(file);
@@ -61,7 +61,10 @@ export class NodeFileStore implements FileStore {
   }
 
   /** Creates the parent directory of `path`, then calls `write` with its absolute form. */
-  async writePath<T>(path: string, write: (absolutePath: string) => Promise<T>): Promise<T> {
+  async writePath<Result>(
+    path: string,
+    write: (absolutePath: string) => Promise<Result>,
+  ): Promise<Result> {
     const absolutePath = this.resolvePath(path);
     try {
       await fs.mkdir(dirname(absolutePath), { recursive: true });
@@ -81,7 +84,7 @@ export class NodeFileStore implements FileStore {
   }
 
   async readBytes(path: string, range = WHOLE_FILE): Promise<Uint8Array> {
-    return withFile(this.resolvePath(path), 'r', async (file) => {
+    return runWithOpenFile(this.resolvePath(path), 'r', async (file) => {
       const bytes = new Uint8Array(await countAvailableBytes(file, range));
       const { bytesRead } = await file.read(bytes, 0, bytes.length, range.offset);
       return bytes.subarray(0, bytesRead);
@@ -97,7 +100,7 @@ export class NodeFileStore implements FileStore {
   }
 
   async appendFile(path: string, sourcePath: string, range = WHOLE_FILE): Promise<void> {
-    await withFile(this.resolvePath(sourcePath), 'r', (source) =>
+    await runWithOpenFile(this.resolvePath(sourcePath), 'r', (source) =>
       this.writePath(path, (absolutePath) =>
         fs.writeFile(absolutePath, readChunks(source, range), { flag: 'a' }),
       ),
@@ -106,12 +109,14 @@ export class NodeFileStore implements FileStore {
 
   overwriteBytes(path: string, offset: number, bytes: Uint8Array): Promise<void> {
     return this.writePath(path, async (absolutePath) => {
-      await withFile(absolutePath, 'r+', (file) => file.write(bytes, 0, bytes.length, offset));
+      await runWithOpenFile(absolutePath, 'r+', (file) =>
+        file.write(bytes, 0, bytes.length, offset),
+      );
     });
   }
 
   async computeDigest(algorithm: DigestAlgorithm, path: string): Promise<string> {
-    return withFile(this.resolvePath(path), 'r', async (file) => {
+    return runWithOpenFile(this.resolvePath(path), 'r', async (file) => {
       const hash = createHash(NODE_DIGEST_NAMES[algorithm]);
       for await (const chunk of readChunks(file, WHOLE_FILE)) hash.update(chunk);
       return hash.digest('hex');

@@ -46,14 +46,14 @@ export class SignInFlow {
   /** Requests a new code and polls until an outcome. Never rejects. */
   async start(): Promise<void> {
     const { codeHost } = this.services;
-    this.finish(codeHost.isConfigured ? 'loading' : 'notConfigured');
+    this.stopWithStatus(codeHost.isConfigured ? 'loading' : 'notConfigured');
     if (!codeHost.isConfigured) return;
     const { generation } = this;
     try {
       const code = await codeHost.requestDeviceCode();
       if (generation === this.generation) this.startPolling(code);
     } catch (error) {
-      if (generation === this.generation) this.finish(getFailureStatus(error));
+      if (generation === this.generation) this.stopWithStatus(getFailureStatus(error));
     }
   }
 
@@ -83,7 +83,7 @@ export class SignInFlow {
   private continueWaiting(attempt: Attempt, isReconnecting: boolean): void {
     const nowMs = this.services.clock.getTimeMs();
     const { code, expiresAtMs } = attempt;
-    if (nowMs >= expiresAtMs) return this.finish('expired');
+    if (nowMs >= expiresAtMs) return this.stopWithStatus('expired');
     const { userCode, verificationUrl } = code;
     this.state.setState(
       { status: 'waiting', userCode, verificationUrl, expiresAtMs, isReconnecting },
@@ -112,7 +112,7 @@ export class SignInFlow {
       if (attempt !== this.attempt) return;
       const isTransient = isCodeHostError(error) && error.kind !== 'rejected';
       if (isTransient) this.continueWaiting(attempt, true);
-      else this.finish(getFailureStatus(error));
+      else this.stopWithStatus(getFailureStatus(error));
     }
   }
 
@@ -120,7 +120,7 @@ export class SignInFlow {
     switch (result.status) {
       case 'approved':
         await this.saveTokens(result.tokens);
-        return this.finish('approved');
+        return this.stopWithStatus('approved');
       case 'slowDown':
         attempt.intervalMs = result.intervalMs ?? attempt.intervalMs + SLOW_DOWN_INCREMENT_MS;
         return this.continueWaiting(attempt, false);
@@ -128,11 +128,11 @@ export class SignInFlow {
         return this.continueWaiting(attempt, false);
       case 'expired':
       case 'denied':
-        return this.finish(result.status);
+        return this.stopWithStatus(result.status);
     }
   }
 
-  private finish(status: Exclude<SignInState['status'], 'waiting'>): void {
+  private stopWithStatus(status: Exclude<SignInState['status'], 'waiting'>): void {
     this.stop();
     this.state.setState({ status }, true);
   }

@@ -82,12 +82,13 @@ export class BackupRun {
   /** Returns the batch that was prepared meanwhile, if any. */
   private async sendAndPrepare(batch: Batch): Promise<Batch | null> {
     const { maxBatchByteCount } = this.context.limits;
-    const hasHugeFile = batch.batchPackage?.largeFiles.some(
+    const hasOversizedFile = batch.batchPackage?.largeFiles.some(
       ({ byteCount }) => byteCount > maxBatchByteCount,
     );
     const transfer = this.sendBatch(batch);
     const settled = transfer.catch(() => this.abortRun());
-    const shouldOverlap = !batch.isIsolated && !hasHugeFile && this.isolator.groups.length === 0;
+    const shouldOverlap =
+      !batch.isIsolated && !hasOversizedFile && this.isolator.groups.length === 0;
     const preparation = shouldOverlap ? this.prepareBatch({ batch, settled }) : null;
     await Promise.allSettled([settled, preparation]);
     await transfer;

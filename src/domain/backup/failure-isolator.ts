@@ -9,7 +9,7 @@ import { getFailureReason } from './upload-item-error';
 /** After this many with no success between them, the cause is the server or the disk. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 10;
 /** An item is on disk as its copy, its encoded form and a request body. */
-const SPACE_PER_BYTE = 3;
+const REQUIRED_SPACE_FACTOR = 3;
 
 /** Finds the item that makes a batch fail, by bisection, and counts attempts against it alone. */
 export class FailureIsolator {
@@ -46,7 +46,7 @@ export class FailureIsolator {
         const byteCount = job.byte_count ?? estimateByteCount(toPhoneAsset(job), 'original');
         const requiredByteCount =
           reason === 'storageFull'
-            ? Math.max(byteCount, SPACE_PER_BYTE * byteCount - freeByteCount)
+            ? Math.max(byteCount, REQUIRED_SPACE_FACTOR * byteCount - freeByteCount)
             : undefined;
         return createFailureStatement(job, { reason, requiredByteCount }, services.clock);
       }),

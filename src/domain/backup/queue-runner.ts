@@ -32,7 +32,7 @@ export class QueueRunner {
   }));
   private readonly sizer: BatchSizer;
   private readonly retryTimer: RetryTimer;
-  private current: { run: BackupRun; finished: Promise<void>; isAborted: boolean } | null = null;
+  private current: { run: BackupRun; completion: Promise<void>; isAborted: boolean } | null = null;
 
   constructor(private readonly options: RunnerOptions) {
     this.sizer = new BatchSizer(options.context.limits);
@@ -58,7 +58,7 @@ export class QueueRunner {
         void this.options.refreshSummary();
       },
     });
-    this.current = { run, finished: this.executeRun(run), isAborted: false };
+    this.current = { run, completion: this.executeRun(run), isAborted: false };
     this.state.setState({ isRunning: true });
   }
 
@@ -74,7 +74,7 @@ export class QueueRunner {
   }
 
   async waitUntilIdle(): Promise<void> {
-    while (this.current) await this.current.finished;
+    while (this.current) await this.current.completion;
   }
 
   private async executeRun(run: BackupRun): Promise<void> {

@@ -4,7 +4,7 @@ import type { QueueMonitor } from './queue/queue-monitor';
 import type { LibraryScanner } from './scan/library-scanner';
 import { getScopeKey } from './scan/load-scope';
 
-interface Subscribers {
+interface TriggerTargets {
   context: AppContext;
   scanner: LibraryScanner;
   monitor: QueueMonitor;
@@ -17,7 +17,7 @@ export function subscribeToTriggers({
   scanner,
   monitor,
   scheduler: { controls, runner },
-}: Subscribers): () => void {
+}: TriggerTargets): () => void {
   // If the system refuses the task, backups still run whenever the app is open.
   const updateBackgroundTask = (): void => {
     services.backgroundScheduler
@@ -26,7 +26,7 @@ export function subscribeToTriggers({
   };
   updateBackgroundTask();
 
-  const unsubscribers = [
+  const unsubscribeFunctions = [
     services.mediaLibrary.subscribe(() => scanner.recordLibraryChange()),
 
     services.networkMonitor.subscribe((connectionType) => {
@@ -70,5 +70,5 @@ export function subscribeToTriggers({
       }
     }),
   ];
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

@@ -106,7 +106,7 @@ export class CommitWriter {
         // Git usually keeps the blobs of a push that it did not apply.
         shouldSendBlobs = change.stagedFiles === undefined;
         conflictCount += 1;
-        await this.backOff(conflictCount, change.signal);
+        await this.waitForBackoff(conflictCount, change.signal);
         continue;
       }
       return this.applyOwnCommit(commitId, plan);
@@ -154,7 +154,7 @@ export class CommitWriter {
     return (await this.options.indexUpdater.fetchHeadId()) !== plan.parentId;
   }
 
-  private async backOff(conflictCount: number, signal?: AbortSignal): Promise<void> {
+  private async waitForBackoff(conflictCount: number, signal?: AbortSignal): Promise<void> {
     if (conflictCount < IMMEDIATE_RETRY_COUNT) return;
     const { clock, cryptography } = this.options.services;
     const exponent = conflictCount - IMMEDIATE_RETRY_COUNT;

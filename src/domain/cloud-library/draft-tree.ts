@@ -17,7 +17,7 @@ export class DraftTree {
   }
 
   /** Whether writing `name` keeps `directory` within its limit. */
-  async hasRoomFor(directory: string, name: string): Promise<boolean> {
+  async hasCapacityFor(directory: string, name: string): Promise<boolean> {
     const files = await this.loadDirectory(directory);
     return files.has(name) || files.size < this.maxFilesPerDirectory;
   }

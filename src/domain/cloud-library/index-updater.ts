@@ -67,7 +67,7 @@ export class IndexUpdater {
     const headId = await this.fetchHeadId();
     await this.readIndexFiles(headId);
     await this.readSegments(headId, signal);
-    if (!(await this.hasVanishedRecord())) return headId;
+    if (!(await this.hasMissingRecord())) return headId;
     await this.clearRecords();
     return this.updateToHead(signal);
   }
@@ -185,7 +185,7 @@ export class IndexUpdater {
   }
 
   /** Whether a record once read from `manifest.json` is now neither there nor in a segment. */
-  private async hasVanishedRecord(): Promise<boolean> {
+  private async hasMissingRecord(): Promise<boolean> {
     const { database, index } = this.options;
     const rows = await database.selectRows<{ id: string }>(
       'select id from manifest_records where is_in_segment = 0',

@@ -77,7 +77,11 @@ export class LibraryDraft {
   async addThumbnail(month: string, hash: string, blobId: string): Promise<string> {
     const name = `${hash}.jpg`;
     let directory = 'thumbs';
-    for (let sequenceNumber = 1; !(await this.tree.hasRoomFor(directory, name)); sequenceNumber++) {
+    for (
+      let sequenceNumber = 1;
+      !(await this.tree.hasCapacityFor(directory, name));
+      sequenceNumber++
+    ) {
       directory = getMonthDirectory('thumbs-by-month', month, sequenceNumber);
     }
     await this.tree.writeBlob(directory, name, blobId);
@@ -109,7 +113,7 @@ export class LibraryDraft {
   /** One item's reduced copy and another's resource can have one name and different bytes. */
   private async canWriteMediaFile(directory: string, file: MediaFile): Promise<boolean> {
     const existingBlobId = await this.tree.findBlobId(directory, file.name);
-    if (existingBlobId === null) return this.tree.hasRoomFor(directory, file.name);
+    if (existingBlobId === null) return this.tree.hasCapacityFor(directory, file.name);
     if (existingBlobId === file.blobId) return true;
     const owners = await this.findPathOwners([`${directory}/${file.name}`]);
     return owners.every(({ hash }) => hash === file.itemHash);

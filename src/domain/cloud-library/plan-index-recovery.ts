@@ -13,11 +13,11 @@ import {
 } from './index-files';
 import { parseSegment, SEGMENTS_PER_REQUEST } from './parse-segment';
 
-type Files = Map<string, Uint8Array>;
-type Parser = (files: Files, path: string) => unknown;
+type FileContents = Map<string, Uint8Array>;
+type Parser = (files: FileContents, path: string) => unknown;
 
 /** A file of a newer format is not damaged, so that error propagates. */
-async function isReadable(parse: Parser, files: Files, path: string): Promise<boolean> {
+async function isReadable(parse: Parser, files: FileContents, path: string): Promise<boolean> {
   try {
     await parse(files, path);
     return true;
@@ -40,7 +40,7 @@ export async function planIndexRecovery(
 ): Promise<FileChange[]> {
   const changes: FileChange[] = [];
 
-  async function recoverFile(parse: Parser, files: Files, path: string): Promise<void> {
+  async function recoverFile(parse: Parser, files: FileContents, path: string): Promise<void> {
     if (await isReadable(parse, files, path)) return;
     const commitIds = await client.listFileHistory(headId, path);
     let bytes: Uint8Array | undefined;
@@ -49,8 +49,8 @@ export async function planIndexRecovery(
       if (await isReadable(parse, olderFiles, path)) bytes = olderFiles.get(path);
       if (bytes) break;
     }
-    const hasNeverExisted = commitIds.length === 0;
-    if (hasNeverExisted && path === ALBUMS_PATH) bytes = encodeIndexFile(EMPTY_ALBUMS_FILE);
+    const hasNoHistory = commitIds.length === 0;
+    if (hasNoHistory && path === ALBUMS_PATH) bytes = encodeIndexFile(EMPTY_ALBUMS_FILE);
     if (!bytes) {
       const cause = new Error(`The history holds no readable version of ${path}`);
       throw new RepositoryUnavailableError('unreadableIndex', { cause });

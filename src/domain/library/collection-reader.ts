@@ -1,9 +1,9 @@
 import type { LocalDatabase } from '../../database/local-database';
+import { createFragment } from '../../database/sql-fragment';
 import type { DayCount, ItemWindow, Neighbourhood, SortKey } from './collection';
 import { createUnionSelect, type ItemSource } from './item-sources';
 import type { ItemId, LibraryItem } from './library-item';
 import { loadItems } from './load-items';
-import { createFragment } from './sql-fragment';
 
 const ORDER_COLUMNS = 'item.day, item.taken_at_ms, item.id';
 const NO_LIMIT = -1;

@@ -1,9 +1,9 @@
 import type { AlbumModel } from '../../database/models/album-model';
+import { combineConditions, createFragment, type SqlFragment } from '../../database/sql-fragment';
 import { JSON_LIST } from '../../database/sql-statement';
 import { toSearchText } from '../../database/to-search-text';
 import type { SearchFilter } from './collection';
 import { parseSearchDates } from './parse-search-dates';
-import { combineConditions, createFragment, type SqlFragment } from './sql-fragment';
 
 export type ItemOrigin = 'phone' | 'cloud';
 

@@ -1,9 +1,14 @@
 import type { LocalDatabase } from '../../database/local-database';
 import type { TableName } from '../../database/schema';
+import {
+  combineConditions,
+  createFragment,
+  joinFragments,
+  type SqlFragment,
+} from '../../database/sql-fragment';
 import type { Collection } from './collection';
 import { createSearchCondition, type ItemOrigin } from './create-search-condition';
 import { CLOUD_ID_PREFIX, PHONE_ID_PREFIX } from './library-item';
-import { combineConditions, createFragment, joinFragments, type SqlFragment } from './sql-fragment';
 
 /** The part of a collection that comes from one table, whose alias is `item`. */
 export interface ItemSource {

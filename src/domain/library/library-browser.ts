@@ -1,5 +1,6 @@
 import type { LocalDatabase } from '../../database/local-database';
 import type { TableName } from '../../database/schema';
+import { createFragment } from '../../database/sql-fragment';
 import { JSON_LIST } from '../../database/sql-statement';
 import type { Collection, DayCount, ItemWindow, Neighbourhood, SortKey } from './collection';
 import { CollectionReader, FIRST_ITEM_WINDOW } from './collection-reader';
@@ -15,7 +16,6 @@ import {
 import type { LiveQuery } from './live-query';
 import { loadAlbumSummaries, type AlbumSummary } from './load-album-summaries';
 import { ITEM_TABLES, loadItems } from './load-items';
-import { createFragment } from './sql-fragment';
 
 export type { AlbumSummary };
 

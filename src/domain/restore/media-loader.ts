@@ -58,9 +58,9 @@ export class MediaLoader implements MediaSources, Worker {
   async start(): Promise<void> {
     this.unsubscribe ??= this.context.services.appLifecycle.subscribe((isInForeground) => {
       if (!isInForeground) return;
-      this.thumbnails.forgetAbsentBlobs();
-      this.runOperation(undefined, () => this.thumbnailCache.forgetPurgedFiles()).catch(() =>
-        this.thumbnailCache.forgetAllFiles(),
+      this.thumbnails.clearAbsentBlobIds();
+      this.runOperation(undefined, () => this.thumbnailCache.removePurgedPaths()).catch(() =>
+        this.thumbnailCache.clearMemoryState(),
       );
     });
   }
@@ -70,9 +70,9 @@ export class MediaLoader implements MediaSources, Worker {
     this.unsubscribe = null;
     for (const controller of this.operations.keys()) controller.abort();
     await this.waitUntilIdle();
-    this.thumbnails.forgetAbsentBlobs();
-    this.thumbnailCache.forgetAllFiles();
-    this.fileCache.forgetAllFiles();
+    this.thumbnails.clearAbsentBlobIds();
+    this.thumbnailCache.clearMemoryState();
+    this.fileCache.clearMemoryState();
   }
 
   async waitUntilIdle(): Promise<void> {

@@ -92,7 +92,7 @@ export class RestoreEngine implements Worker {
   }
 
   async planRestore(scope: RestoreScope): Promise<RestorePlan> {
-    await this.completeIndex(scope);
+    await this.syncIncompleteIndex(scope);
     const freeByteCount = await this.context.services.fileStore.getFreeByteCount();
     const plan = { itemCount: 0, byteCount: 0, onPhoneItemCount: 0, freeByteCount };
     for await (const items of listScopeItems(this.context, scope)) {
@@ -106,7 +106,7 @@ export class RestoreEngine implements Worker {
 
   /** Adds the items to the queue and runs it. Resolves with the number of items added. */
   async restoreItems(scope: RestoreScope): Promise<number> {
-    await this.completeIndex(scope);
+    await this.syncIncompleteIndex(scope);
     let addedCount = 0;
     await this.changeQueue(async () => {
       await this.queue.loadTotals();
@@ -145,7 +145,7 @@ export class RestoreEngine implements Worker {
   }
 
   /** A new phone shows items while it still reads the index, and a scope must not lack the rest. */
-  private async completeIndex(scope: RestoreScope): Promise<void> {
+  private async syncIncompleteIndex(scope: RestoreScope): Promise<void> {
     const { cloudLibrary } = this.context;
     const { headId, isApplied, unreadSegmentIndexes } = cloudLibrary.index.getPosition();
     const isComplete = headId !== null && isApplied && unreadSegmentIndexes.length === 0;
@@ -207,8 +207,11 @@ export class RestoreEngine implements Worker {
 
     const publishProgress = (): void => {
       const { finishedByteCount, totalByteCount } = this.queue.totals;
-      const reachedByteCount = Math.max(finishedByteCount, startByteCount + downloadedByteCount);
-      const completedByteCount = Math.min(reachedByteCount, totalByteCount);
+      const transferredByteCount = Math.max(
+        finishedByteCount,
+        startByteCount + downloadedByteCount,
+      );
+      const completedByteCount = Math.min(transferredByteCount, totalByteCount);
       const elapsedMs = clock.getTimeMs() - startTimeMs;
       const remainingMs =
         elapsedMs >= MIN_RATE_SAMPLE_MS && downloadedByteCount > 0

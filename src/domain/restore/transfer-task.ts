@@ -31,7 +31,7 @@ function hasAccessProblemEnded(current: AccessState, previous: AccessState): boo
 /** Runs a long download whenever the network and the settings allow it, and retries failures. */
 export class TransferTask {
   private readonly task = new CoalescingTask((signal) => this.runTransfer(signal));
-  private unsubscribers: (() => void)[] = [];
+  private unsubscribeFunctions: (() => void)[] = [];
   private connectionType: ConnectionType = 'offline';
   private isRunning = false;
   private readonly retryTimer: RetryTimer;
@@ -46,26 +46,26 @@ export class TransferTask {
   start(): void {
     if (this.isStarted()) return;
     const { access, services, settings } = this.context;
-    this.unsubscribers = [
+    this.unsubscribeFunctions = [
       services.networkMonitor.subscribe((connectionType) => {
         this.connectionType = connectionType;
-        this.reevaluate();
+        this.applyConditions();
       }),
       services.appLifecycle.subscribe((isInForeground) => {
-        if (isInForeground) this.reevaluate();
+        if (isInForeground) this.applyConditions();
       }),
       settings.state.subscribe((current, previous) => {
-        if (current.allowCellular !== previous.allowCellular) this.reevaluate();
+        if (current.allowCellular !== previous.allowCellular) this.applyConditions();
       }),
       access.state.subscribe((current, previous) => {
-        if (hasAccessProblemEnded(current, previous)) this.reevaluate();
+        if (hasAccessProblemEnded(current, previous)) this.applyConditions();
       }),
     ];
     this.requestRun();
   }
 
   async stop(): Promise<void> {
-    for (const unsubscribe of this.unsubscribers.splice(0)) unsubscribe();
+    for (const unsubscribe of this.unsubscribeFunctions.splice(0)) unsubscribe();
     await this.abortRun();
   }
 
@@ -90,10 +90,10 @@ export class TransferTask {
   }
 
   private isStarted(): boolean {
-    return this.unsubscribers.length > 0;
+    return this.unsubscribeFunctions.length > 0;
   }
 
-  private reevaluate(): void {
+  private applyConditions(): void {
     if (this.isRunning && this.findNetworkBlock()) this.task.abortRun();
     this.requestRun();
   }

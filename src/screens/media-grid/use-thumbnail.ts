@@ -50,14 +50,14 @@ export function useThumbnail(item: LibraryItem): ThumbnailState {
     }
 
     void downloadThumbnail();
-    const unsubscribers = [connection, access.state, cloudLibrary.state].map((store) =>
+    const unsubscribeFunctions = [connection, access.state, cloudLibrary.state].map((store) =>
       store.subscribe(() => {
         if (hasFailed) void downloadThumbnail();
       }),
     );
     return () => {
       abortController.abort();
-      for (const unsubscribe of unsubscribers) unsubscribe();
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
     };
   }, [key, needsDownload, connection, access, cloudLibrary]);
 

@@ -54,7 +54,7 @@ export class BatchPreparer {
 
   async prepareItems(): Promise<PreparationResult> {
     const { jobs, transfer, signal } = this.request;
-    while (this.startedJobCount < jobs.length && this.countFittingItems() > 0) {
+    while (this.startedJobCount < jobs.length && this.getRemainingItemCapacity() > 0) {
       const remainingJobs = jobs.slice(this.startedJobCount);
       const group = takeJobs(remainingJobs, MAX_GROUP_SIZE, (job) => job.is_crash_suspect === 1);
       if (group[0]?.is_crash_suspect) await transfer?.settled;
@@ -66,7 +66,7 @@ export class BatchPreparer {
   }
 
   /** A file's size is unknown before it is copied, so the largest so far stands for the next. */
-  private countFittingItems(): number {
+  private getRemainingItemCapacity(): number {
     if (this.byteCount === 0) return MAX_CONCURRENT_PHOTO_COUNT;
     return Math.floor((this.request.maxByteCount - this.byteCount) / this.largestItemByteCount);
   }
@@ -80,8 +80,8 @@ export class BatchPreparer {
     ]);
 
     let remainingJobs = group;
-    while (remainingJobs.length > 0 && this.countFittingItems() > 0 && !signal.aborted) {
-      const maxCount = Math.min(MAX_CONCURRENT_PHOTO_COUNT, this.countFittingItems());
+    while (remainingJobs.length > 0 && this.getRemainingItemCapacity() > 0 && !signal.aborted) {
+      const maxCount = Math.min(MAX_CONCURRENT_PHOTO_COUNT, this.getRemainingItemCapacity());
       const jobs = takeJobs(remainingJobs, maxCount, (job) => job.kind === 'video');
       const items = await Promise.all(jobs.map((job) => this.prepareJob(job)));
       for (const item of items) if (item) this.addItem(item);

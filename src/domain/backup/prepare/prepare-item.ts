@@ -33,7 +33,7 @@ export interface ItemRequest {
   onThumbnailStage: () => void;
 }
 
-interface Source extends ItemRequest {
+interface CopiedItem extends ItemRequest {
   asset: PhoneAsset;
   files: PhoneFiles;
   inspectedOriginal: InspectedFile;
@@ -64,7 +64,7 @@ async function findRecord(
   return matcher.findRecord(hash) ?? (isPreviousVisible ? previous : null);
 }
 
-async function prepareMainFile(source: Source, quality: Quality): Promise<PreparedFile> {
+async function prepareMainFile(source: CopiedItem, quality: Quality): Promise<PreparedFile> {
   const { context, directory, files, inspectedOriginal, month } = source;
   const { services } = context;
   const { hash, fileName, path } = files.original;
@@ -74,7 +74,7 @@ async function prepareMainFile(source: Source, quality: Quality): Promise<Prepar
   return { ...file, hash, storedHash, fileName, month, damagedFile: null };
 }
 
-function prepareThumbnail(source: Source): Promise<Thumbnail | null> {
+function prepareThumbnail(source: CopiedItem): Promise<Thumbnail | null> {
   const { context, inspectedOriginal, asset, directory } = source;
   source.onThumbnailStage();
   return createThumbnail(context.services, inspectedOriginal, asset, `${directory}/thumbnail`);
@@ -82,7 +82,7 @@ function prepareThumbnail(source: Source): Promise<Thumbnail | null> {
 
 /** A resource has no quality of its own to upgrade later, so it is always stored unchanged. */
 async function prepareResources(
-  { context, asset, files, month }: Source,
+  { context, asset, files, month }: CopiedItem,
   record: ManifestEntry | null,
   damagedHashes: (string | null)[],
 ): Promise<PreparedResource[]> {
@@ -117,7 +117,7 @@ async function prepareResources(
 
 /** The main file of an existing record, when it is to be upgraded or repaired. */
 async function prepareReplacement(
-  source: Source,
+  source: CopiedItem,
   record: ManifestEntry,
   isDamaged: boolean,
 ): Promise<PreparedFile | null> {
@@ -140,7 +140,7 @@ async function prepareReplacement(
   return { ...restoredCopy, hash: record.hash, quality: record.quality, damagedFile };
 }
 
-async function prepareAmendment(source: Source, record: ManifestEntry): Promise<ItemUpload> {
+async function prepareAmendment(source: CopiedItem, record: ManifestEntry): Promise<ItemUpload> {
   const damagedFiles = await source.context.database.selectRows<DamagedFileRow>(
     'select file_hash from damaged_files where item_hash = ?',
     [record.hash],
@@ -155,7 +155,10 @@ async function prepareAmendment(source: Source, record: ManifestEntry): Promise<
   };
 }
 
-async function prepareUpload(source: Source, record: ManifestEntry | null): Promise<ItemUpload> {
+async function prepareUpload(
+  source: CopiedItem,
+  record: ManifestEntry | null,
+): Promise<ItemUpload> {
   const { context, job } = source;
   if (record && record.deletedAt === undefined) {
     const isTrashed = record.trashedAt !== undefined;

@@ -11,7 +11,7 @@ function isSettled(job: QueuedJob): boolean {
   return isRemoved || job.cloud_state === 'stored';
 }
 
-function explainUnsettledJob(job: QueuedJob): UploadFailureReason {
+function getUnsettledJobReason(job: QueuedJob): UploadFailureReason {
   if (job.is_live_photo && job.paired_video_hash === null) return 'pairedVideoMissing';
   // The record has a damaged file of which this asset is not a copy.
   return job.item_hash === null ? 'unknown' : 'notOnPhone';
@@ -35,7 +35,7 @@ export async function finishJobs(
     ),
     ...jobs
       .filter((job) => !isSettled(job) && job.hashed_modified_at_ms === job.modified_at_ms)
-      .map((job) => createFailureStatement(job, { reason: explainUnsettledJob(job) }, clock)),
+      .map((job) => createFailureStatement(job, { reason: getUnsettledJobReason(job) }, clock)),
     ...(items.some(hasChanges)
       ? [storedLastBackupAtMs.createWriteStatement(clock.getTimeMs())]
       : []),

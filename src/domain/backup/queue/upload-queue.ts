@@ -1,4 +1,4 @@
-import type { SqlValue } from '../../../database/sql-connection';
+import type { SqlFragment } from '../../../database/sql-fragment';
 import { JSON_LIST, type SqlStatement } from '../../../database/sql-statement';
 import type { UploadPurpose } from '../../../database/tables/upload-jobs';
 import type { AppContext } from '../../app-context';
@@ -8,24 +8,20 @@ import { RESET_ATTEMPTS, USER_PRIORITY } from './job-statements';
 
 const JOBS_PER_TASK = 1000;
 
-/** A `where` condition. A `+` before a column keeps SQLite from using its unselective index. */
-interface Filter {
-  sql: string;
-  parameters: SqlValue[];
-}
+// A `+` before a column keeps SQLite from using its unselective index.
 
-const NEW_ITEMS: Filter = {
+const NEW_ITEMS: SqlFragment = {
   sql: `cloud_state = 'absent' and is_in_scope = 1`,
   parameters: [],
 };
 
-const DAMAGED_ITEMS: Filter = {
+const DAMAGED_ITEMS: SqlFragment = {
   sql: 'item_hash in (select item_hash from damaged_files)',
   parameters: [],
 };
 
 /** Selects the `phone_items` that are the originals of records stored below `quality`. */
-export function createUpgradableFilter(quality: Quality): Filter {
+export function createUpgradableFilter(quality: Quality): SqlFragment {
   return {
     sql: `+cloud_state = 'stored' and hash = item_hash and item_hash in (
             select id from cloud_items
@@ -72,7 +68,7 @@ export class UploadQueue {
     );
   }
 
-  private updateJobs(assignments: string, filter: Filter): Promise<void> {
+  private updateJobs(assignments: string, filter: SqlFragment): Promise<void> {
     return this.writeInPages('upload_jobs', filter, filter, (pageFilter) => ({
       table: 'upload_jobs',
       sql: `update upload_jobs set ${assignments} where ${pageFilter.sql}`,
@@ -80,7 +76,7 @@ export class UploadQueue {
     }));
   }
 
-  private insertJobs(filter: Filter, purpose: UploadPurpose): Promise<void> {
+  private insertJobs(filter: SqlFragment, purpose: UploadPurpose): Promise<void> {
     const isUrgent = purpose === 'requested' || purpose === 'repair';
     const conflictAction = isUrgent
       ? `update set ${RESET_ATTEMPTS}, priority = excluded.priority,
@@ -104,9 +100,9 @@ export class UploadQueue {
    */
   private async writeInPages(
     table: 'phone_items' | 'upload_jobs',
-    filter: Filter,
-    writeFilter: Filter,
-    createStatement: (pageFilter: Filter) => SqlStatement,
+    filter: SqlFragment,
+    writeFilter: SqlFragment,
+    createStatement: (pageFilter: SqlFragment) => SqlStatement,
   ): Promise<void> {
     const { database, services } = this.context;
     for (let afterRowId = 0; ; await services.clock.yieldToEventLoop()) {

@@ -14,9 +14,9 @@ import type { ItemUpload, PreparedFile, PreparedItem } from '../prepare/prepared
 type ThumbnailFields = Pick<ManifestEntry, 'thumb' | 'thumbBlobId' | 'thumbhash'>;
 
 /** Adds files to the commit that is being built, and says where they are. */
-export interface FilePlacer {
-  placeFile(file: PreparedFile, itemHash: string): Promise<FileLocation>;
-  placeThumbnail(thumbnail: Thumbnail, month: string, hash: string): Promise<ThumbnailFields>;
+export interface DraftFileWriter {
+  writeFile(file: PreparedFile, itemHash: string): Promise<FileLocation>;
+  writeThumbnail(thumbnail: Thumbnail, month: string, hash: string): Promise<ThumbnailFields>;
 }
 
 const NO_THUMBNAIL: ThumbnailFields = { thumb: null, thumbBlobId: null, thumbhash: null };
@@ -34,7 +34,7 @@ function isStillDamaged(storedFile: StoredFile, { damagedFile }: PreparedFile): 
 async function describeFile(
   file: PreparedFile,
   itemHash: string,
-  placer: FilePlacer,
+  fileWriter: DraftFileWriter,
 ): Promise<StoredFile> {
   const { hash, fileName, storedHash, byteCount } = file;
   return {
@@ -42,7 +42,7 @@ async function describeFile(
     fileName,
     storedHash,
     bytes: byteCount,
-    ...(await placer.placeFile(file, itemHash)),
+    ...(await fileWriter.writeFile(file, itemHash)),
   };
 }
 
@@ -61,12 +61,12 @@ async function createRecord(
   main: PreparedFile,
   thumbnail: Thumbnail | null,
   deletedRecord: ManifestEntry | null,
-  placer: FilePlacer,
+  fileWriter: DraftFileWriter,
 ): Promise<ManifestEntry> {
   const { captureTime, width, height, durationSec, quality, month, hash } = main;
   return {
     ...deletedRecord,
-    ...(await describeFile(main, main.hash, placer)),
+    ...(await describeFile(main, main.hash, fileWriter)),
     kind: job.kind,
     takenAt: new Date(captureTime.takenAtMs).toISOString(),
     utcOffsetMinutes: captureTime.utcOffsetMinutes,
@@ -75,7 +75,7 @@ async function createRecord(
     durationSec,
     quality,
     previousStoredHashes: listPreviousStoredHashes(deletedRecord, main),
-    ...(thumbnail ? await placer.placeThumbnail(thumbnail, month, hash) : NO_THUMBNAIL),
+    ...(thumbnail ? await fileWriter.writeThumbnail(thumbnail, month, hash) : NO_THUMBNAIL),
     favourite: false,
     resources: undefined,
     trashedAt: undefined,
@@ -86,14 +86,14 @@ async function createRecord(
 async function replaceMainFile(
   record: ManifestEntry,
   { main }: ItemUpload,
-  placer: FilePlacer,
+  fileWriter: DraftFileWriter,
 ): Promise<ManifestEntry> {
   if (main?.hash !== record.hash) return record;
   if (!isHigherQuality(main.quality, record.quality) && !isStillDamaged(record, main))
     return record;
   return {
     ...record,
-    ...(await describeFile(main, main.hash, placer)),
+    ...(await describeFile(main, main.hash, fileWriter)),
     fileName: record.fileName,
     width: main.width,
     height: main.height,
@@ -105,20 +105,20 @@ async function replaceMainFile(
 async function replaceThumbnail(
   record: ManifestEntry,
   { thumbnail, damagedThumbnail }: ItemUpload,
-  placer: FilePlacer,
+  fileWriter: DraftFileWriter,
 ): Promise<ManifestEntry> {
   if (damagedThumbnail?.thumbBlobId !== record.thumbBlobId) return record;
   const month = getCaptureMonth(getEntryCaptureTime(record));
   return {
     ...record,
-    ...(thumbnail ? await placer.placeThumbnail(thumbnail, month, record.hash) : NO_THUMBNAIL),
+    ...(thumbnail ? await fileWriter.writeThumbnail(thumbnail, month, record.hash) : NO_THUMBNAIL),
   };
 }
 
 async function putResources(
   record: ManifestEntry,
   upload: ItemUpload,
-  placer: FilePlacer,
+  fileWriter: DraftFileWriter,
 ): Promise<ManifestEntry> {
   let result = record;
   for (const file of upload.resources) {
@@ -127,11 +127,11 @@ async function putResources(
     if (damagedResource) {
       resources[resources.indexOf(damagedResource)] = {
         ...damagedResource,
-        ...(await describeFile(file, record.hash, placer)),
+        ...(await describeFile(file, record.hash, fileWriter)),
         fileName: damagedResource.fileName,
       };
     } else if (!listEntryHashes(result).includes(file.hash)) {
-      resources.push({ role: file.role, ...(await describeFile(file, record.hash, placer)) });
+      resources.push({ role: file.role, ...(await describeFile(file, record.hash, fileWriter)) });
     } else {
       continue;
     }
@@ -147,7 +147,7 @@ async function putResources(
 export async function applyItem(
   item: PreparedItem,
   record: ManifestEntry | null,
-  placer: FilePlacer,
+  fileWriter: DraftFileWriter,
 ): Promise<ManifestEntry | null> {
   const { job, upload, files } = item;
   if (!upload) return null;
@@ -157,13 +157,13 @@ export async function applyItem(
     const isWholeItem = main?.hash === files.original.hash && !main.damagedFile;
     if (!isWholeItem || (record && job.purpose !== 'requested')) return null;
     const deletedRecord = record?.hash === main.hash ? record : null;
-    const newRecord = await createRecord(item, main, thumbnail, deletedRecord, placer);
-    return putResources(newRecord, upload, placer);
+    const newRecord = await createRecord(item, main, thumbnail, deletedRecord, fileWriter);
+    return putResources(newRecord, upload, fileWriter);
   }
 
   if (record.trashedAt !== undefined && job.purpose === 'automatic') return null;
-  let result = await replaceMainFile(record, upload, placer);
-  result = await replaceThumbnail(result, upload, placer);
-  result = await putResources(result, upload, placer);
+  let result = await replaceMainFile(record, upload, fileWriter);
+  result = await replaceThumbnail(result, upload, fileWriter);
+  result = await putResources(result, upload, fileWriter);
   return result === record ? null : result;
 }

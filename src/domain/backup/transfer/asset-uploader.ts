@@ -24,7 +24,7 @@ export interface AssetSource {
   onProgress: (sentByteCount: number) => void;
 }
 
-function holdsBytes(asset: ReleaseAsset, source: AssetSource): boolean {
+function matchesSource(asset: ReleaseAsset, source: AssetSource): boolean {
   const hasDigest = asset.sha256 === null || asset.sha256 === source.sha256;
   return asset.isComplete && asset.byteCount === source.byteCount && hasDigest;
 }
@@ -43,7 +43,7 @@ export class AssetUploader {
 
   /** Returns the id of an asset whose size and digest match `source`. */
   async storeAsset(source: AssetSource): Promise<number> {
-    const asset = (await this.adoptEarlierUpload(source)) ?? (await this.uploadAsset(source));
+    const asset = (await this.reuseEarlierUpload(source)) ?? (await this.uploadAsset(source));
     this.namesByAssetId.set(asset.id, asset.name);
     return asset.id;
   }
@@ -62,7 +62,7 @@ export class AssetUploader {
   }
 
   /** Call it with the assets that a successful push named. */
-  async forgetUploads(assetIds: number[]): Promise<void> {
+  async deleteUploadRows(assetIds: number[]): Promise<void> {
     if (assetIds.length === 0) return;
     await this.context.database.executeStatements([
       createDeleteStatement('asset_uploads', this.listNames(assetIds)),
@@ -74,7 +74,7 @@ export class AssetUploader {
   }
 
   /** An upload whose push may have landed is not adopted: another device could be deleting it. */
-  private async adoptEarlierUpload(source: AssetSource): Promise<ReleaseAsset | null> {
+  private async reuseEarlierUpload(source: AssetSource): Promise<ReleaseAsset | null> {
     const { database, cloudLibrary } = this.context;
     const uploads = await database.selectRows<AssetUploadRow>(
       `select * from asset_uploads
@@ -83,7 +83,7 @@ export class AssetUploader {
     );
     for (const upload of uploads) {
       const asset = await findUploadedAsset(this.context, upload);
-      if (asset && holdsBytes(asset, source)) return asset;
+      if (asset && matchesSource(asset, source)) return asset;
       if (upload.push_parent_id === null) {
         await deleteUpload(this.context, upload, asset, this.signal);
       }
@@ -120,7 +120,7 @@ export class AssetUploader {
 
     const upload = { releaseId, name, contentType, sourcePath, signal, onProgress };
     const asset = await access.write('rest', (client) => client.uploadAsset(upload), signal);
-    if (!holdsBytes(asset, source)) {
+    if (!matchesSource(asset, source)) {
       throw new CodeHostError('invalidResponse', `Asset ${name} differs from the uploaded file`);
     }
     return asset;

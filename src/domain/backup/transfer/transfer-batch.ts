@@ -9,7 +9,7 @@ import { splitIntoChunks } from '../../split-into-chunks';
 import { getArchiveEntryName, type BatchPackage } from '../prepare/package-batch';
 import { getStoredName, listPreparedFiles, type PreparedItem } from '../prepare/prepared-item';
 import { RecordMatcher } from '../record-matcher';
-import { applyItem, type FilePlacer } from './apply-item';
+import { applyItem, type DraftFileWriter } from './apply-item';
 import type { AssetUploader } from './asset-uploader';
 import { uploadBatchAssets } from './upload-batch-assets';
 
@@ -37,8 +37,8 @@ async function applyItems(
     if (!blobId) throw new Error(`The file at ${path} was neither staged nor uploaded`);
     return blobId;
   };
-  const placer: FilePlacer = {
-    async placeFile(file, itemHash) {
+  const fileWriter: DraftFileWriter = {
+    async writeFile(file, itemHash) {
       const location = assetLocations.get(getArchiveEntryName(file));
       if (location) {
         for (const assetId of listAssetIds(location)) assetIds.add(assetId);
@@ -50,7 +50,7 @@ async function applyItems(
       const path = await draft.addMediaFile({ itemHash, month, name, blobId, byteCount });
       return { ...EMPTY_LOCATION, path, blobId };
     },
-    async placeThumbnail({ path, thumbhash }, month, hash) {
+    async writeThumbnail({ path, thumbhash }, month, hash) {
       const thumbBlobId = getBlobId(path);
       return { thumb: await draft.addThumbnail(month, hash, thumbBlobId), thumbBlobId, thumbhash };
     },
@@ -63,7 +63,7 @@ async function applyItems(
     for (const item of chunk) {
       const record =
         matcher.findRecord(item.files.original.hash) ?? matcher.findRecord(item.itemHash);
-      const newRecord = await applyItem(item, record, placer);
+      const newRecord = await applyItem(item, record, fileWriter);
       if (!newRecord) continue;
       await draft.putEntry(newRecord);
       matcher.putRecord(newRecord);
@@ -102,5 +102,5 @@ export async function transferBatch(request: TransferRequest): Promise<void> {
     },
   });
   await clearRepairedDamage(request);
-  await uploader.forgetUploads(namedAssetIds);
+  await uploader.deleteUploadRows(namedAssetIds);
 }

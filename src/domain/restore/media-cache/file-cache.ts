@@ -5,7 +5,7 @@ import { createDeleteStatement, createUpsertStatement } from '../../../database/
 import type { CachedFileRow } from '../../../database/tables/cached-files';
 import type { FileStore } from '../../ports/file-store';
 
-/** Several screens of tiles. It bounds the memory, and the work of `forgetPurgedFiles`. */
+/** Several screens of tiles. It bounds the memory, and the work of `removePurgedPaths`. */
 const MAX_KNOWN_FILE_COUNT = 600;
 const MAX_UNSAVED_USE_COUNT = 200;
 const EVICTION_PAGE_SIZE = 100;
@@ -50,7 +50,7 @@ export class FileCache {
       this.knownPaths.delete(path);
       return null;
     }
-    this.rememberPath(path);
+    this.addKnownPath(path);
     this.recordUse(path, byteCount);
     if (this.unsavedUses.size >= MAX_UNSAVED_USE_COUNT) await this.saveUses();
     return path;
@@ -66,7 +66,7 @@ export class FileCache {
       await this.writeUses();
       for (const { name, sourcePath } of files) {
         await this.fileStore.moveFile(sourcePath, this.getPath(name));
-        this.rememberPath(this.getPath(name));
+        this.addKnownPath(this.getPath(name));
       }
       await this.evictFiles(new Set(files.map(({ name }) => this.getPath(name))));
     });
@@ -76,19 +76,19 @@ export class FileCache {
     return this.runExclusively(() => this.writeUses());
   }
 
-  async forgetPurgedFiles(): Promise<void> {
+  async removePurgedPaths(): Promise<void> {
     for (const path of [...this.knownPaths]) {
       if ((await this.fileStore.getByteCount(path)) === null) this.knownPaths.delete(path);
     }
   }
 
   /** Drops what is held in memory. The files stay. */
-  forgetAllFiles(): void {
+  clearMemoryState(): void {
     this.knownPaths.clear();
     this.unsavedUses.clear();
   }
 
-  private rememberPath(path: string): void {
+  private addKnownPath(path: string): void {
     this.knownPaths.delete(path);
     this.knownPaths.add(path);
     for (const oldestPath of this.knownPaths) {

@@ -59,7 +59,7 @@ export class ThumbnailLoader {
   }
 
   /** A repair can upload an absent blob again. */
-  forgetAbsentBlobs(): void {
+  clearAbsentBlobIds(): void {
     this.absentBlobIds.clear();
   }
 

@@ -99,7 +99,7 @@ export class RestorePass {
       await this.finishJob(job, { status: 'skipped' });
       return null;
     }
-    return (await this.canFit(files)) ? { job, entry, files } : null;
+    return (await this.hasFreeSpaceFor(files)) ? { job, entry, files } : null;
   }
 
   private async isTrashedOrDeleted(job: QueuedRestoreJob): Promise<boolean> {
@@ -110,11 +110,11 @@ export class RestorePass {
     return rowCount > 0;
   }
 
-  private async canFit(files: StoredFile[]): Promise<boolean> {
+  private async hasFreeSpaceFor(files: StoredFile[]): Promise<boolean> {
     const freeByteCount = await this.context.services.fileStore.getFreeByteCount();
-    const isFitting = sumStoredByteCounts(files) * REQUIRED_SPACE_FACTOR <= freeByteCount;
-    this.hasOversizedItem ||= !isFitting;
-    return isFitting;
+    const hasFreeSpace = sumStoredByteCounts(files) * REQUIRED_SPACE_FACTOR <= freeByteCount;
+    this.hasOversizedItem ||= !hasFreeSpace;
+    return hasFreeSpace;
   }
 
   private async saveBatch(items: RestoreItem[], downloadedFiles: DownloadedFiles): Promise<void> {

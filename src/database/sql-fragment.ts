@@ -1,4 +1,4 @@
-import type { SqlValue } from '../../database/sql-connection';
+import type { SqlValue } from './sql-connection';
 
 export interface SqlFragment {
   sql: string;
