@@ -1,6 +1,7 @@
 import { splitIntoChunks } from '../split-into-chunks';
 import type { CloudIndex } from './cloud-index';
-import { getMonthDirectory, type DraftTree } from './draft-tree';
+import type { DraftTree } from './draft-tree';
+import { getMonthDirectory } from './get-month-directory';
 import { isManifestEntry, listEntryPaths, type ManifestEntry } from './manifest-entry';
 
 export interface MediaFile {

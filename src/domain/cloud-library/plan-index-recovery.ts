@@ -39,6 +39,9 @@ export async function planIndexRecovery(
   headId: string,
 ): Promise<FileChange[]> {
   const changes: FileChange[] = [];
+  const parseManifest: Parser = (files, path) => parseIndexFile(manifestSchema, files, path);
+  const parseAlbumsFile: Parser = (files, path) => parseIndexFile(albumsFileSchema, files, path);
+  const parseSegmentFile: Parser = (files, path) => parseSegment(cryptography, files, path);
 
   async function recoverFile(parse: Parser, files: FileContents, path: string): Promise<void> {
     if (await isReadable(parse, files, path)) return;
@@ -60,15 +63,13 @@ export async function planIndexRecovery(
   }
 
   const rootFiles = await client.readFiles(headId, [MANIFEST_PATH, ALBUMS_PATH]);
-  await recoverFile((...file) => parseIndexFile(manifestSchema, ...file), rootFiles, MANIFEST_PATH);
-  await recoverFile((...file) => parseIndexFile(albumsFileSchema, ...file), rootFiles, ALBUMS_PATH);
+  await recoverFile(parseManifest, rootFiles, MANIFEST_PATH);
+  await recoverFile(parseAlbumsFile, rootFiles, ALBUMS_PATH);
 
   const { segments } = parseIndexFile(manifestSchema, rootFiles, MANIFEST_PATH);
   for (const paths of splitIntoChunks(segments, SEGMENTS_PER_REQUEST)) {
     const files = await client.readFiles(headId, paths);
-    for (const path of paths) {
-      await recoverFile((...file) => parseSegment(cryptography, ...file), files, path);
-    }
+    for (const path of paths) await recoverFile(parseSegmentFile, files, path);
   }
   return changes;
 }

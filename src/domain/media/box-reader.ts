@@ -35,7 +35,8 @@ export class BoxReader {
     const children: Box[] = [];
     let box = await this.readBox(parent.startOffset + skippedByteCount, parent.endOffset);
     while (box) {
-      if (children.push(box) === MAX_CHILD_COUNT) break;
+      children.push(box);
+      if (children.length === MAX_CHILD_COUNT) break;
       box = await this.readBox(box.endOffset, parent.endOffset);
     }
     return children;

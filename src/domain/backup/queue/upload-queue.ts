@@ -60,6 +60,7 @@ export class UploadQueue {
 
   /** Makes failed and delayed jobs due, ahead of the others: those of `assetIds`, or all. */
   retryJobs(assetIds?: string[]): Promise<void> {
+    // The condition on `is_failed` matches every row, and lets SQLite use `by_next_attempt`.
     return this.updateJobs(
       `${RESET_ATTEMPTS}, priority = ${USER_PRIORITY}`,
       assetIds
@@ -105,7 +106,8 @@ export class UploadQueue {
     createStatement: (pageFilter: SqlFragment) => SqlStatement,
   ): Promise<void> {
     const { database, services } = this.context;
-    for (let afterRowId = 0; ; await services.clock.yieldToEventLoop()) {
+    let afterRowId = 0;
+    for (;;) {
       const lastRowId = await database.selectNumber(
         `select max(rowid) from (select rowid from ${table}
                                  where ${filter.sql} and rowid > ? order by rowid limit ?)`,
@@ -122,6 +124,7 @@ export class UploadQueue {
       );
       if (hasRows) await database.executeStatements([createStatement(pageFilter)]);
       afterRowId = lastRowId;
+      await services.clock.yieldToEventLoop();
     }
   }
 }
