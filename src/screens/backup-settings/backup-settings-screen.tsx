@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
-import { formatBytes, formatCount } from '../../ui/format/numbers';
+import { formatApproximateBytes, formatCount } from '../../ui/format/numbers';
 import { FormScreen } from '../../ui/form-screen';
 import { Notice } from '../../ui/notice';
 import { PageTitle } from '../../ui/page-title';
@@ -72,7 +72,7 @@ function BackupEstimate(): ReactElement | null {
   if (!estimate) return null;
   return (
     <AppText variant="bodySmall" color="textSecondary" isCentered isTabular>
-      {`${formatCount(estimate.itemCount)} · about ${formatBytes(estimate.byteCount)}`}
+      {`${formatCount(estimate.itemCount)} · about ${formatApproximateBytes(estimate.byteCount)}`}
     </AppText>
   );
 }

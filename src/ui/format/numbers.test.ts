@@ -1,4 +1,4 @@
-import { formatByteProgress, formatBytes, formatCount } from './numbers';
+import { formatApproximateBytes, formatByteProgress, formatBytes, formatCount } from './numbers';
 
 test.each([
   [0, '0 items'],
@@ -16,6 +16,13 @@ test.each([
   [12_000_000_000, '12 GB'],
 ])('formats %d bytes as "%s"', (byteCount, expected) => {
   expect(formatBytes(byteCount)).toBe(expected);
+});
+
+test.each([
+  [13_740_000, '14 MB'],
+  [123_400_000_000, '120 GB'],
+])('approximates %d bytes as "%s"', (byteCount, expected) => {
+  expect(formatApproximateBytes(byteCount)).toBe(expected);
 });
 
 test('formats progress in the unit of the total', () => {

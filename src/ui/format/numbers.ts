@@ -37,6 +37,11 @@ export function formatBytes(byteCount: number): string {
   return `${formatInUnit(byteCount, unit)} ${unit.name}`;
 }
 
+/** "14 MB" or "120 GB": two significant digits, for a size that is a guess. */
+export function formatApproximateBytes(byteCount: number): string {
+  return formatBytes(Number(byteCount.toPrecision(2)));
+}
+
 /** "1.2 of 3.4 MB" */
 export function formatByteProgress(doneByteCount: number, totalByteCount: number): string {
   return `${formatInUnit(doneByteCount, selectByteUnit(totalByteCount))} of ${formatBytes(totalByteCount)}`;

@@ -19,6 +19,10 @@ const PHOTO_BYTES_PER_PIXEL: Record<Quality, number> = {
 };
 const VIDEO_BYTES_PER_PIXEL_SECOND = 0.72;
 const PAIRED_VIDEO_BYTE_COUNT = 2_500_000;
+// A file this small did not come from a camera. A messenger or a website has compressed it harder.
+const RECOMPRESSED_PHOTO = { maxLongEdge: 2048, bytesPerPixel: 0.14 };
+const RECOMPRESSED_VIDEO = { maxLongEdge: 1280, bytesPerPixelSecond: 0.2 };
+
 const DEFAULT_PHOTO = { width: 4032, height: 3024 };
 const DEFAULT_VIDEO = { width: 1920, height: 1080, durationSec: 20 };
 const ASSETS_PER_TASK = 5000;
@@ -28,13 +32,22 @@ export function estimateByteCount(asset: PhoneAsset, quality: Quality): number {
   const defaults = asset.kind === 'video' ? DEFAULT_VIDEO : DEFAULT_PHOTO;
   const width = asset.width ?? defaults.width;
   const height = asset.height ?? defaults.height;
+  const longEdge = Math.max(width, height);
   if (asset.kind === 'video') {
     const durationSec = asset.durationSec ?? DEFAULT_VIDEO.durationSec;
-    return Math.round(width * height * durationSec * VIDEO_BYTES_PER_PIXEL_SECOND);
+    const bytesPerPixelSecond =
+      longEdge <= RECOMPRESSED_VIDEO.maxLongEdge
+        ? RECOMPRESSED_VIDEO.bytesPerPixelSecond
+        : VIDEO_BYTES_PER_PIXEL_SECOND;
+    return Math.round(width * height * durationSec * bytesPerPixelSecond);
   }
   const maxLongEdge = quality === 'original' ? Infinity : JPEG_PRESETS[quality].maxLongEdge;
-  const scale = Math.min(1, maxLongEdge / Math.max(width, height));
-  const stillByteCount = Math.round(width * height * scale ** 2 * PHOTO_BYTES_PER_PIXEL[quality]);
+  const scale = Math.min(1, maxLongEdge / longEdge);
+  const bytesPerPixel =
+    longEdge <= RECOMPRESSED_PHOTO.maxLongEdge
+      ? RECOMPRESSED_PHOTO.bytesPerPixel
+      : PHOTO_BYTES_PER_PIXEL[quality];
+  const stillByteCount = Math.round(width * height * scale ** 2 * bytesPerPixel);
   return stillByteCount + (asset.isLivePhoto ? PAIRED_VIDEO_BYTE_COUNT : 0);
 }
 
