@@ -32,6 +32,15 @@ describe('Welcome', () => {
 
     expect(await screen.findByText('Demo – sign in')).toBeOnTheScreen();
   });
+
+  test("leads from the demo's banner to the device code", async () => {
+    await renderWithServices(app);
+    await pressControl('Try the demo');
+
+    await pressControl('Demo – sign in');
+
+    expect(await screen.findByText('Enter this code on GitHub')).toBeOnTheScreen();
+  });
 });
 
 describe('Device Code', () => {
@@ -164,6 +173,7 @@ describe('Repository Setup', () => {
     await renderSetup();
 
     expect(await screen.findByText(/^photo-library is public/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Found photo-library, failed')).toBeOnTheScreen();
   });
 
   test('opens an unrelated repository on GitHub, to be renamed', async () => {
@@ -209,6 +219,12 @@ describe('first-run Backup Settings', () => {
     await renderWithServices(app);
     await screen.findByText('Choose what to back up');
   }
+
+  test("states GitHub's limits as a backup service", async () => {
+    await renderBackupSettings();
+
+    expect(screen.getByText(/^GitHub is built for code, not backups/)).toBeOnTheScreen();
+  });
 
   test('estimates the backup', async () => {
     await renderBackupSettings();

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { SetupState } from '../../domain/account/repository-setup';
@@ -18,6 +18,9 @@ import { useApp } from '../shell/use-app';
 import { useCommonActions } from '../shell/use-common-actions';
 import { useOpenUrl } from '../shell/use-open-url';
 import { SetupStep, type StepStatus } from './setup-step';
+
+const TITLE = 'Setting up your library';
+const MIN_HEIGHT_FOR_INTRODUCTION = 780;
 
 const STEP_INDEXES: Record<SetupState['step'], number> = {
   find: 0,
@@ -58,13 +61,7 @@ export function SetupScreen(): ReactElement {
         )
       }
     >
-      <View style={styles.introduction}>
-        <IconCircle icon={FolderLock} tone="accent" isLarge />
-        <PageTitle
-          title="Setting up your library"
-          message="It lives in a private repository in your GitHub account."
-        />
-      </View>
+      <SetupIntroduction />
       {labels.map((label, index) => (
         <SetupStep
           key={label}
@@ -74,6 +71,18 @@ export function SetupScreen(): ReactElement {
         />
       ))}
     </FormScreen>
+  );
+}
+
+/** On a short screen it is only the title, so that a failure shows above the footer. */
+function SetupIntroduction(): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale < MIN_HEIGHT_FOR_INTRODUCTION) return <PageTitle title={TITLE} />;
+  return (
+    <View style={styles.introduction}>
+      <IconCircle icon={FolderLock} tone="accent" isLarge />
+      <PageTitle title={TITLE} message="It lives in a private repository in your GitHub account." />
+    </View>
   );
 }
 

@@ -40,14 +40,7 @@ export function AppBanner({
     );
   }
   if (isDemo) {
-    return (
-      <Banner
-        icon={Eye}
-        tone="accent"
-        message="Demo – sign in"
-        action={{ label: 'Sign in', onPress: openSignIn }}
-      />
-    );
+    return <Banner icon={Eye} tone="accent" message="Demo – sign in" onPress={openSignIn} />;
   }
   if (isAccessLimited && shouldShowLimitedAccess) {
     return (
