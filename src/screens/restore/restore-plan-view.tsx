@@ -22,16 +22,17 @@ interface RestorePlanViewProps {
 }
 
 export function RestorePlanView({ scope, onStart }: RestorePlanViewProps): ReactElement {
-  const { cloudLibrary, library, restore, services } = useApp();
+  const { backup, cloudLibrary, library, restore, services } = useApp();
   const { hasIndex, failure: syncFailure } = useStore(cloudLibrary.state);
+  const backedUpCount = useStore(backup.state, (state) => state.backedUpCount);
   const { data: totals } = useLiveQuery(library.browser.queryCloudTotals());
   const {
     data: plan,
     isError,
     refetch,
   } = useQuery({
-    // The totals change when a sync brings new items, which the plan must then include.
-    queryKey: ['restorePlan', scope, totals],
+    // The plan changes when a sync brings new items, and when a scan finds items on the phone.
+    queryKey: ['restorePlan', scope, totals, backedUpCount],
     queryFn: () => restore.planRestore(scope),
     enabled: hasIndex && totals !== undefined,
     placeholderData: keepPreviousData,
