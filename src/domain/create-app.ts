@@ -95,7 +95,12 @@ export async function createApp(services: Services, limits = STORAGE_LIMITS): Pr
   const connection = createStore(() => ({ connectionType }));
   const unsubscribeFunctions = [
     networkMonitor.subscribe((type) => connection.setState({ connectionType: type })),
-    account.state.subscribe(() => void workers.updateWorkers()),
+    account.state.subscribe(() => {
+      // The next change of the account, or the next launch, tries again.
+      workers
+        .updateWorkers()
+        .catch((error: unknown) => console.warn('Cannot update the workers', error));
+    }),
   ];
 
   return {

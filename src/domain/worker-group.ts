@@ -9,7 +9,8 @@ const IDLE_ROUND_COUNT = 3;
 export class WorkerGroup implements Worker {
   private readonly runExclusively = pLimit(1);
   private isStarted = false;
-  private areWorkersRunning = false;
+  /** Null after a start or a stop has failed, when only some of the workers may be running. */
+  private areWorkersRunning: boolean | null = false;
 
   constructor(
     private readonly workers: Worker[],
@@ -51,8 +52,9 @@ export class WorkerGroup implements Worker {
 
   private async setWorkersRunning(isRunning: boolean): Promise<void> {
     if (isRunning === this.areWorkersRunning) return;
-    this.areWorkersRunning = isRunning;
+    this.areWorkersRunning = null;
     // Together, because one worker can wait for a lock that another holds until it is aborted.
     await Promise.all(this.workers.map((worker) => (isRunning ? worker.start() : worker.stop())));
+    this.areWorkersRunning = isRunning;
   }
 }

@@ -24,6 +24,7 @@ export class SyncScheduler implements Worker {
   }
 
   async start(): Promise<void> {
+    if (this.unsubscribeFunctions.length > 0) return;
     const { services, database, access, cloudLibrary } = this.context;
     this.unsubscribeFunctions = [
       services.appLifecycle.subscribe((isInForeground) => {
