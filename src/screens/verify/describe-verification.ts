@@ -61,6 +61,14 @@ export function describeReport(
   report: CheckReport | null,
   hasDamagedItems: boolean,
 ): StatusSummary {
+  if (hasDamagedItems && !report?.damagedItemCount) {
+    return {
+      icon: ShieldAlert,
+      tone: 'error',
+      title: 'Some files need repair',
+      message: "The files below couldn't be read from your backup. Run a check to repair them.",
+    };
+  }
   if (!report) {
     return {
       icon: Shield,
