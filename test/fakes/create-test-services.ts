@@ -32,7 +32,7 @@ export interface TestServices extends Services {
 export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
   const {
     clock = new FakeClock(),
-    fileStore = new MemoryFileStore(clock),
+    fileStore = new MemoryFileStore(),
     networkMonitor = new ControllableNetworkMonitor(),
     codeHostServer = overrides.codeHost?.server ?? new FakeCodeHostServer(clock),
     sqlStorage = new MemorySqlStorage(),

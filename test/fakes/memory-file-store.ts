@@ -1,19 +1,15 @@
-import { NodeCryptography } from '../../tools/node/node-cryptography';
-import type { Clock } from '../../src/domain/ports/clock';
 import type { DigestAlgorithm } from '../../src/domain/ports/cryptography';
 import {
   StorageFullError,
   type ByteRange,
-  type FileInfo,
   type FileStore,
 } from '../../src/domain/ports/file-store';
-import { FakeClock } from './fake-clock';
+import { NodeCryptography } from '../../tools/node/node-cryptography';
 
 interface MemoryFile {
   /** Appends are concatenated on the next read, so that n appends do not copy n times. */
   chunks: Uint8Array[];
   byteCount: number;
-  modifiedAtMs: number;
 }
 
 export class MemoryFileStore implements FileStore {
@@ -21,8 +17,6 @@ export class MemoryFileStore implements FileStore {
   usedByteCount = 0;
   peakUsedByteCount = 0;
   private readonly files = new Map<string, MemoryFile>();
-
-  constructor(private readonly clock: Clock = new FakeClock()) {}
 
   /** Every file at any depth, sorted. */
   listPaths(): string[] {
@@ -59,10 +53,9 @@ export class MemoryFileStore implements FileStore {
     if (this.usedByteCount + bytes.length > this.capacityByteCount) {
       throw new StorageFullError(`No space left to write ${path}`);
     }
-    const file = this.files.get(path) ?? { chunks: [], byteCount: 0, modifiedAtMs: 0 };
+    const file = this.files.get(path) ?? { chunks: [], byteCount: 0 };
     file.chunks.push(new Uint8Array(bytes));
     file.byteCount += bytes.length;
-    file.modifiedAtMs = this.clock.getTimeMs();
     this.files.set(path, file);
     this.usedByteCount += bytes.length;
     this.peakUsedByteCount = Math.max(this.peakUsedByteCount, this.usedByteCount);
@@ -92,17 +85,6 @@ export class MemoryFileStore implements FileStore {
     for (const filePath of this.files.keys()) {
       if (filePath.startsWith(`${path}/`)) this.deleteFile(filePath);
     }
-  }
-
-  async listFiles(directoryPath: string): Promise<FileInfo[]> {
-    const prefix = directoryPath === '' ? '' : `${directoryPath}/`;
-    return [...this.files]
-      .filter(([path]) => path.startsWith(prefix) && !path.includes('/', prefix.length))
-      .map(([path, { byteCount, modifiedAtMs }]) => ({
-        name: path.slice(prefix.length),
-        byteCount,
-        modifiedAtMs,
-      }));
   }
 
   async getFreeByteCount(): Promise<number> {

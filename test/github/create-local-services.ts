@@ -5,7 +5,7 @@ import { MemoryFileStore } from '../fakes/memory-file-store';
 
 export function createLocalServices() {
   const clock = new FakeClock();
-  return { clock, fileStore: new MemoryFileStore(clock), cryptography: new NodeCryptography() };
+  return { clock, fileStore: new MemoryFileStore(), cryptography: new NodeCryptography() };
 }
 
 export function createTimeSlicer(): TimeSlicer {

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import * as fs from 'node:fs/promises';
-import { dirname, isAbsolute, join, relative, resolve, sep } from 'node:path';
+import { dirname, isAbsolute, relative, resolve, sep } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import type { DigestAlgorithm } from '../../src/domain/ports/cryptography';
-import type { ByteRange, FileInfo, FileStore } from '../../src/domain/ports/file-store';
+import type { ByteRange, FileStore } from '../../src/domain/ports/file-store';
 import { catchMissingPath, convertWriteError } from './file-system-errors';
 import { NODE_DIGEST_NAMES } from './node-cryptography';
 
@@ -131,16 +131,6 @@ export class NodeFileStore implements FileStore {
 
   async deletePath(path: string): Promise<void> {
     await fs.rm(this.resolvePath(path), { recursive: true, force: true });
-  }
-
-  async listFiles(directoryPath: string): Promise<FileInfo[]> {
-    const directory = this.resolvePath(directoryPath);
-    const files: FileInfo[] = [];
-    for (const name of (await catchMissingPath(fs.readdir(directory))) ?? []) {
-      const stats = await catchMissingPath(fs.stat(join(directory, name)));
-      if (stats?.isFile()) files.push({ name, byteCount: stats.size, modifiedAtMs: stats.mtimeMs });
-    }
-    return files;
   }
 
   async getFreeByteCount(): Promise<number> {

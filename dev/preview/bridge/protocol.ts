@@ -27,7 +27,6 @@ export const REMOTE_METHODS = {
     'computeDigest',
     'moveFile',
     'deletePath',
-    'listFiles',
     'getFreeByteCount',
   ],
   imageProcessor: ['encodeJpeg', 'encodeVideoFrame', 'computeThumbhash'],

@@ -1,8 +1,8 @@
-import { File, type FileHandle, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
 import type { Clock } from '../../domain/ports/clock';
 import type { DigestAlgorithm } from '../../domain/ports/cryptography';
-import type { ByteRange, FileInfo, FileStore } from '../../domain/ports/file-store';
+import type { ByteRange, FileStore } from '../../domain/ports/file-store';
 import {
   createParentDirectory,
   deleteIfPresent,
@@ -15,8 +15,6 @@ import { moveToCache } from './relocate-file';
 
 /** Android allocates each read on the Java heap. */
 const COPY_CHUNK_BYTE_COUNT = 2 * 1024 * 1024;
-/** Each entry of a listing costs a synchronous native call. */
-const ENTRIES_PER_TASK = 100;
 
 async function runWithHandle<Result>(
   file: File,
@@ -111,21 +109,6 @@ export class ExpoFileStore implements FileStore {
   async deletePath(path: string): Promise<void> {
     const directory = getCacheDirectory(path);
     deleteIfPresent(directory.exists ? directory : getCacheFile(path));
-  }
-
-  async listFiles(directoryPath: string): Promise<FileInfo[]> {
-    const directory = getCacheDirectory(directoryPath);
-    if (!directory.exists) return [];
-
-    const fileInfos: FileInfo[] = [];
-    const files = directory.list().filter((entry) => entry instanceof File);
-    for (const [index, file] of files.entries()) {
-      if (index % ENTRIES_PER_TASK === 0) await this.clock.yieldToEventLoop();
-      const { exists, size = 0, modificationTime = 0 } = file.info();
-      if (exists)
-        fileInfos.push({ name: file.name, byteCount: size, modifiedAtMs: modificationTime });
-    }
-    return fileInfos;
   }
 
   async getFreeByteCount(): Promise<number> {

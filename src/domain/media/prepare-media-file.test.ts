@@ -1,3 +1,5 @@
+import { readdir } from 'node:fs/promises';
+
 import ExifReader from 'exifreader';
 import sharp from 'sharp';
 
@@ -26,7 +28,7 @@ async function inspectBytes(bytes: Uint8Array, fields: Partial<PhoneAsset> = {})
 async function reduceBytes(bytes: Uint8Array, quality: Quality, fields?: Partial<PhoneAsset>) {
   const { services, file } = await inspectBytes(bytes, fields);
   const storedFile = await applyQuality(services, file, quality, 'reduced');
-  const paths = (await services.fileStore.listFiles('')).map(({ name }) => name).sort();
+  const paths = (await readdir(services.fileStore.rootDirectory)).sort();
   const storedBytes = Buffer.from(await services.fileStore.readBytes(storedFile.path));
   return { storedFile, storedBytes, paths };
 }

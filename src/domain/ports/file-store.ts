@@ -5,12 +5,6 @@ export interface ByteRange {
   byteCount: number;
 }
 
-export interface FileInfo {
-  name: string;
-  byteCount: number;
-  modifiedAtMs: number;
-}
-
 /** Thrown by any port that writes a file when the volume has no space left. */
 export class StorageFullError extends Error {
   override readonly name = 'StorageFullError';
@@ -41,7 +35,5 @@ export interface FileStore {
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. Succeeds when `path` is missing. */
   deletePath(path: string): Promise<void>;
-  /** The files directly inside `directoryPath`; empty when the directory is missing. */
-  listFiles(directoryPath: string): Promise<FileInfo[]>;
   getFreeByteCount(): Promise<number>;
 }

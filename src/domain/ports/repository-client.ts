@@ -12,8 +12,6 @@ export interface DirectoryEntry {
 export interface StagedFiles {
   /** The blob id of each staged `FileStore` path. Files with equal bytes share one. */
   readonly blobIds: ReadonlyMap<string, string>;
-  /** Deletes the encoded copy. Idempotent. */
-  dispose(): Promise<void>;
 }
 
 export type FileChange =
@@ -92,7 +90,8 @@ export interface RepositoryClient {
 
   /**
    * Does the CPU-bound work of a commit and makes no request, so it can overlap another transfer.
-   * The result does not depend on `sourcePaths` afterwards. Its files go in `scratchDirectory`.
+   * The result does not depend on `sourcePaths` afterwards. Its files go in `scratchDirectory`,
+   * which the caller deletes.
    */
   stageFiles(
     sourcePaths: string[],

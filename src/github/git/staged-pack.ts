@@ -44,10 +44,6 @@ export class StagedPack implements StagedFiles {
     return new PackWriter(this.services, this.path, timeSlicer, this.blobIds.values());
   }
 
-  dispose(): Promise<void> {
-    return this.services.fileStore.deletePath(this.path);
-  }
-
   /** Undoes an earlier attempt. It copies the blobs, because `FileStore` cannot truncate. */
   private async removeAppendedObjects(): Promise<void> {
     const { fileStore } = this.services;

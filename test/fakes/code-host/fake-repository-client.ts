@@ -121,7 +121,7 @@ export class FakeRepositoryClient implements RepositoryClient {
   ): Promise<StagedFiles> {
     const directory = `${scratchDirectory}/staged-${this.allocateId()}`;
     const blobIds = new Map<string, string>();
-    const stagedFiles = { blobIds, dispose: () => this.fileStore.deletePath(directory) };
+    const stagedFiles = { blobIds };
     try {
       for (const sourcePath of sourcePaths) {
         throwIfAborted(signal);
@@ -131,7 +131,7 @@ export class FakeRepositoryClient implements RepositoryClient {
         blobIds.set(sourcePath, blobId);
       }
     } catch (error) {
-      await stagedFiles.dispose();
+      await this.fileStore.deletePath(directory);
       throw error;
     }
     FakeRepositoryClient.stagingDirectories.set(stagedFiles, directory);

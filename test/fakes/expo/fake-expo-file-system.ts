@@ -135,10 +135,6 @@ export class File extends Entry {
     return posix.extname(this.name);
   }
 
-  info() {
-    return { exists: this.exists, size: this.size, modificationTime: 1000 };
-  }
-
   create(): void {
     if (this.exists) throw new Error(`${this.uri} already exists`);
     writeFile(this.uri, new Uint8Array());
