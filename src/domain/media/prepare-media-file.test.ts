@@ -11,7 +11,9 @@ import { FakeClock } from '../../../test/fakes/fake-clock';
 import { setUpTemporaryDirectory } from '../../../test/fakes/set-up-temporary-directory';
 import { NodeFileStore } from '../../../tools/node/node-file-store';
 import type { PhoneAsset } from '../ports/media-library';
-import { applyQuality, createThumbnail, inspectMediaFile } from './prepare-media-file';
+import { applyQuality } from './apply-quality';
+import { createThumbnail } from './create-thumbnail';
+import { inspectMediaFile } from './inspect-media-file';
 import type { Quality } from './quality';
 
 const resolvePath = setUpTemporaryDirectory();

@@ -7,14 +7,10 @@ import {
   type Resource,
   type StoredFile,
 } from '../../cloud-library/manifest-entry';
+import { applyQuality } from '../../media/apply-quality';
 import { getCaptureMonth } from '../../media/capture-time';
-import {
-  applyQuality,
-  createThumbnail,
-  inspectMediaFile,
-  type InspectedFile,
-  type Thumbnail,
-} from '../../media/prepare-media-file';
+import { createThumbnail, type Thumbnail } from '../../media/create-thumbnail';
+import { inspectMediaFile, type InspectedFile } from '../../media/inspect-media-file';
 import { isHigherQuality, type Quality } from '../../media/quality';
 import type { PhoneAsset } from '../../ports/media-library';
 import { toPhoneAsset, type QueuedJob } from '../queue/queued-job';

@@ -1,5 +1,7 @@
 import type { ManifestEntry, Resource, StoredFile } from '../../cloud-library/manifest-entry';
-import type { InspectedFile, StorableFile, Thumbnail } from '../../media/prepare-media-file';
+import type { StorableFile } from '../../media/apply-quality';
+import type { Thumbnail } from '../../media/create-thumbnail';
+import type { InspectedFile } from '../../media/inspect-media-file';
 import type { QueuedJob } from '../queue/queued-job';
 import type { PhoneFiles } from './copy-phone-files';
 

@@ -7,7 +7,7 @@ import {
   type StoredFile,
 } from '../../cloud-library/manifest-entry';
 import { getCaptureMonth } from '../../media/capture-time';
-import type { Thumbnail } from '../../media/prepare-media-file';
+import type { Thumbnail } from '../../media/create-thumbnail';
 import { isHigherQuality } from '../../media/quality';
 import type { ItemUpload, PreparedFile, PreparedItem } from '../prepare/prepared-item';
 
