@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
@@ -6,18 +5,10 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
+import { navigateBack } from './navigate-back';
 import { sizes, spacing } from './theme/tokens';
 
 export const BACK_ICON = Platform.OS === 'android' ? ArrowLeft : ChevronLeft;
-
-/** Opens the first screen when there is no previous one, as after a deep link. */
-export function navigateBack(): void {
-  if (router.canGoBack()) {
-    router.back();
-  } else {
-    router.replace('/');
-  }
-}
 
 interface BackHeaderProps {
   title?: string;

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from './theme/colors';
 import { useTheme } from './theme/theme';
-import { durationsMs, sizes } from './theme/tokens';
+import { sizes } from './theme/tokens';
+import { useIsLoadingDelayOver } from './use-is-loading-delay-over';
 
 interface DelayedSpinnerProps {
   color?: ColorName;
@@ -17,11 +18,7 @@ export function DelayedSpinner({
   shouldFill = false,
 }: DelayedSpinnerProps): ReactElement {
   const { colors } = useTheme();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), durationsMs.loadingDelay);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useIsLoadingDelayOver();
   return (
     <View style={[styles.container, shouldFill && styles.fill]}>
       {isVisible && (

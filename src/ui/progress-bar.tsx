@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { clamp } from './clamp';
 import { createThemedStyles } from './theme/create-themed-styles';
 import { radii, sizes } from './theme/tokens';
 
@@ -17,7 +18,7 @@ export function ProgressBar({
   isThin = false,
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const percent = Math.min(Math.max(fraction, 0), 1) * 100;
+  const percent = clamp(fraction, 0, 1) * 100;
   return (
     <View
       accessible

@@ -6,8 +6,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LibraryItem } from '../../domain/library/library-item';
 import { AppText } from '../../ui/app-text';
 import { durationsMs, radii, spacing } from '../../ui/theme/tokens';
+import { useContentWidth } from '../../ui/use-content-width';
 import { ItemThumbnail } from '../media-grid/item-thumbnail';
-import { useContentWidth } from '../media-grid/use-grid-metrics';
 import { useLibrary } from '../shell/use-library';
 
 const COVER_ASPECT_RATIO = 3 / 2;

@@ -2,11 +2,12 @@ import Library from 'lucide-react-native/icons/library';
 import type { ReactElement } from 'react';
 
 import type { AlbumSummary } from '../../domain/library/library-browser';
-import { BackHeader, navigateBack } from '../../ui/back-header';
+import { BackHeader } from '../../ui/back-header';
 import { EmptyState } from '../../ui/empty-state';
+import { LoadErrorState } from '../../ui/load-error-state';
+import { navigateBack } from '../../ui/navigate-back';
 import { CloudIndexGate } from '../cloud/cloud-index-gate';
 import { GridPlaceholder } from '../media-grid/grid-placeholder';
-import { LoadErrorState } from '../media-grid/load-error-state';
 import { useLibrary } from '../shell/use-library';
 import { useLiveQuery } from '../shell/use-live-query';
 

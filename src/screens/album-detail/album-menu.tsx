@@ -10,8 +10,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
 import type { AlbumSummary } from '../../domain/library/library-browser';
-import { navigateBack } from '../../ui/back-header';
 import { IconButton } from '../../ui/icon-button';
+import { navigateBack } from '../../ui/navigate-back';
 import { ConfirmationSheet } from '../../ui/sheet/confirmation-sheet';
 import { MenuSheet, type MenuAction } from '../../ui/sheet/menu-sheet';
 import { Sheet } from '../../ui/sheet/sheet';

@@ -4,7 +4,7 @@ import { FlatList, View, type RefreshControlProps } from 'react-native';
 
 import { createThemedStyles } from '../../ui/theme/create-themed-styles';
 import { radii, spacing, typography } from '../../ui/theme/tokens';
-import { useContentWidth } from '../media-grid/use-grid-metrics';
+import { useContentWidth } from '../../ui/use-content-width';
 import { AlbumCard, type AlbumCardContent } from './album-card';
 
 const MIN_COLUMN_COUNT = 2;

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
+import { LoadErrorState } from '../../ui/load-error-state';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet/sheet';
 import { TabHeader } from '../../ui/tab-header';
@@ -12,7 +13,6 @@ import { OfflineChip } from '../cloud/offline-chip';
 import { SyncBanner } from '../cloud/sync-banner';
 import { AlbumNameForm } from '../item-actions/album-name-form';
 import { FAVOURITES_COLLECTION } from '../media-grid/collections';
-import { LoadErrorState } from '../media-grid/load-error-state';
 import { RefreshableView } from '../media-grid/refreshable-view';
 import { useRefreshControl } from '../media-grid/use-refresh-control';
 import { useSignInGuard } from '../shell/sign-in-guard';

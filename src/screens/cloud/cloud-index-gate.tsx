@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { EmptyState } from '../../ui/empty-state';
+import { LoadErrorState } from '../../ui/load-error-state';
 import { GridPlaceholder } from '../media-grid/grid-placeholder';
-import { LoadErrorState } from '../media-grid/load-error-state';
 import { describeFailure } from '../shell/describe-failure';
 import { useApp } from '../shell/use-app';
 import { useIsDemo } from '../shell/use-is-demo';

@@ -5,11 +5,10 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Share from 'lucide-react-native/icons/share';
-import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { ItemId } from '../../domain/library/library-item';
@@ -20,9 +19,8 @@ import { useIsSelecting, useSelectedCount } from '../media-grid/use-selection';
 import { SelectionActionBar, type SelectionAction } from '../shell/selection-action-bar';
 import { useLibrary } from '../shell/use-library';
 import { useRunAction } from '../shell/use-run-action';
+import { SHARE_ICON } from './share-icon';
 import { useItemActions } from './use-item-actions';
-
-export const SHARE_ICON = Platform.OS === 'android' ? Share2 : Share;
 
 /** Fits the longest label on one line, at the default text size. */
 const MIN_BAR_ACTION_WIDTH = 76;

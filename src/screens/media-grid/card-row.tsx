@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { LibraryItem } from '../../domain/library/library-item';
+import { clamp } from '../../ui/clamp';
 import { CoverCard } from '../../ui/media/cover-card';
 import { spacing } from '../../ui/theme/tokens';
-import { clamp } from './clamp';
+import { useContentWidth } from '../../ui/use-content-width';
 import { ItemThumbnail } from './item-thumbnail';
-import { useContentWidth } from './use-grid-metrics';
 
 const MIN_CARD_WIDTH = 140;
 const MAX_CARD_WIDTH = 360;

@@ -14,12 +14,12 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../../ui/app-text';
+import { clamp } from '../../ui/clamp';
 import { formatMonth } from '../../ui/format/dates';
 import { Icon } from '../../ui/icon';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles';
 import { durationsMs, radii, sizes, spacing } from '../../ui/theme/tokens';
 import { useApp } from '../shell/use-app';
-import { clamp } from './clamp';
 import { findAdjacentMonthStart } from './grid-layout';
 import type { GridViewport } from './grid-viewport';
 import { useLatestTask } from './use-latest-task';

@@ -1,4 +1,4 @@
-import { clamp } from './clamp';
+import { clamp } from '../../ui/clamp';
 
 const PREFERRED_TILE_SIZE = 130;
 const MIN_DEFAULT_COLUMN_COUNT = 3;

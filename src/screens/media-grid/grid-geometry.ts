@@ -1,4 +1,4 @@
-import { clamp } from './clamp';
+import { clamp } from '../../ui/clamp';
 import {
   findBlockIndex,
   findLastBlockIndex,

@@ -10,6 +10,7 @@ import {
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { spacing } from '../../ui/theme/tokens';
+import { useContentWidth } from '../../ui/use-content-width';
 import { useApp } from '../shell/use-app';
 import { useLibrary } from '../shell/use-library';
 import { useRunAction } from '../shell/use-run-action';
@@ -23,7 +24,6 @@ import { GridViewport, type Point } from './grid-viewport';
 import { ListScroller } from './list-scroller';
 import { PinchableView } from './pinchable-view';
 import { useDragSelection } from './use-drag-selection';
-import { useContentWidth } from './use-grid-metrics';
 import { useLatestTask } from './use-latest-task';
 import { useScrollAnchor } from './use-scroll-anchor';
 import { subscribeToViewedItem } from './viewer-link';

@@ -1,4 +1,4 @@
-import { clamp } from './clamp';
+import { clamp } from '../../ui/clamp';
 import type { GridGeometry, ItemHit } from './grid-geometry';
 import { findBlock, findItemIndex, getItemWindow, getMonth } from './grid-layout';
 

@@ -9,8 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clamp } from '../../ui/clamp';
 import { durationsMs } from '../../ui/theme/tokens';
-import { clamp } from './clamp';
 import type { Point } from './grid-viewport';
 
 const MIN_PREVIEW_SCALE = 0.85;

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 
 import type { ItemId } from '../../domain/library/library-item';
+import { clamp } from '../../ui/clamp';
 import { useLibrary } from '../shell/use-library';
-import { clamp } from './clamp';
 import type { GridContext } from './grid-context';
 import { getItemWindow } from './grid-layout';
 import type { GridViewport, Point } from './grid-viewport';

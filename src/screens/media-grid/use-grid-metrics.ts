@@ -1,20 +1,14 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { sizes, spacing, typography } from '../../ui/theme/tokens';
+import { useContentWidth } from '../../ui/use-content-width';
 import { useApp } from '../shell/use-app';
 import { getColumnCount } from './grid-columns';
 import type { GridMetrics } from './grid-geometry';
 
 export const TILE_GAP = spacing.xxs;
-
-/** The width inside `Screen`. It is known before the first layout, so the first frame has tiles. */
-export function useContentWidth(): number {
-  const insets = useSafeAreaInsets();
-  return useWindowDimensions().width - insets.left - insets.right;
-}
 
 export function useGridMetrics(): GridMetrics {
   const gridWidth = useContentWidth();

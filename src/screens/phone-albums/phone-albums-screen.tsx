@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, type ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { hasLibraryAccess } from '../../domain/has-library-access';
 import { BackHeader } from '../../ui/back-header';
 import { DelayedSpinner } from '../../ui/delayed-spinner';
 import { EmptyState } from '../../ui/empty-state';
+import { LoadErrorState } from '../../ui/load-error-state';
 import { Screen } from '../../ui/screen';
 import { PhotoAccessDenied } from '../shell/photo-access-denied';
 import { useApp } from '../shell/use-app';
@@ -47,14 +47,7 @@ export function PhoneAlbumsScreen(): ReactElement {
 
   function renderPlaceholder(): ReactElement {
     if (isError) {
-      return (
-        <EmptyState
-          icon={CircleAlert}
-          tone="error"
-          title="Couldn't load your albums"
-          actions={[{ label: 'Try again', onPress: () => void refetch() }]}
-        />
-      );
+      return <LoadErrorState title="Couldn't load your albums" onRetry={refetch} />;
     }
     if (!data) return <DelayedSpinner shouldFill />;
     if (!data.hasAccess) return <PhotoAccessDenied />;

@@ -2,10 +2,10 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import type { ReactElement } from 'react';
 
 import type { AlbumSummary } from '../../domain/library/library-browser';
-import { navigateBack } from '../../ui/back-header';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { formatNumber } from '../../ui/format/numbers';
+import { navigateBack } from '../../ui/navigate-back';
 import { CloudIndexGate, LIBRARY_ERROR_TITLE } from '../cloud/cloud-index-gate';
 import { useAddToAlbum } from '../item-actions/use-add-to-album';
 import { CLOUD_COLLECTION, PHONE_COLLECTION } from '../media-grid/collections';

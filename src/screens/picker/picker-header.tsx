@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../ui/app-text';
-import { navigateBack } from '../../ui/back-header';
 import { Button } from '../../ui/button';
+import { navigateBack } from '../../ui/navigate-back';
 import { sizes, spacing } from '../../ui/theme/tokens';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { RestoreState } from '../../domain/restore/restore-engine';
-import { navigateBack } from '../../ui/back-header';
 import { Button } from '../../ui/button';
 import { CountGroup } from '../../ui/count-group';
 import { ListScreen } from '../../ui/list/list-screen';
 import { ValueRow } from '../../ui/list/rows';
+import { navigateBack } from '../../ui/navigate-back';
 import { ProgressBar } from '../../ui/progress-bar';
 import { ConfirmationSheet } from '../../ui/sheet/confirmation-sheet';
 import { StatusCard, type StatusActions } from '../../ui/status-card';

@@ -5,8 +5,9 @@ import { useCallback, useEffect, useMemo, useState, type ReactElement } from 're
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import type { SearchFilter } from '../../domain/library/collection';
-import { BACK_ICON, navigateBack } from '../../ui/back-header';
+import { BACK_ICON } from '../../ui/back-header';
 import { IconButton } from '../../ui/icon-button';
+import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { sizes, spacing } from '../../ui/theme/tokens';

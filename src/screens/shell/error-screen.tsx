@@ -1,9 +1,8 @@
 import { useCanGoBack, type ErrorBoundaryProps } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
 import { BackHeader } from '../../ui/back-header';
-import { EmptyState } from '../../ui/empty-state';
+import { LoadErrorState } from '../../ui/load-error-state';
 import { Screen } from '../../ui/screen';
 
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
@@ -11,12 +10,10 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <Screen>
       {canGoBack && <BackHeader />}
-      <EmptyState
-        icon={CircleAlert}
-        tone="error"
+      <LoadErrorState
         title="Something went wrong"
         message="This screen couldn't be shown. Your photos and backups aren't affected."
-        actions={[{ label: 'Try again', onPress: () => void retry() }]}
+        onRetry={retry}
       />
     </Screen>
   );

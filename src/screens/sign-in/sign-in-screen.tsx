@@ -5,8 +5,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { BackHeader, navigateBack } from '../../ui/back-header';
+import { BackHeader } from '../../ui/back-header';
 import { EmptyState } from '../../ui/empty-state';
+import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useApp } from '../shell/use-app';

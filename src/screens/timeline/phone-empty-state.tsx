@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 
 import { EmptyState } from '../../ui/empty-state';
 import { formatCount } from '../../ui/format/numbers';
+import { LoadErrorState } from '../../ui/load-error-state';
 import { GridPlaceholder } from '../media-grid/grid-placeholder';
-import { LoadErrorState } from '../media-grid/load-error-state';
 import { useApp } from '../shell/use-app';
 import { useLibrary } from '../shell/use-library';
 import { useLiveQuery } from '../shell/use-live-query';

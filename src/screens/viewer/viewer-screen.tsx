@@ -3,12 +3,13 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BackHeader, navigateBack } from '../../ui/back-header';
+import { BackHeader } from '../../ui/back-header';
 import { DelayedSpinner } from '../../ui/delayed-spinner';
 import { EmptyState } from '../../ui/empty-state';
+import { LoadErrorState } from '../../ui/load-error-state';
+import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles';
-import { LoadErrorState } from '../media-grid/load-error-state';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useCursor } from './paging/use-cursor';
 import { parseViewerParameters, type ViewerParameters } from './parse-viewer-parameters';

@@ -5,8 +5,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Collection } from '../../domain/library/collection';
 import type { ItemId } from '../../domain/library/library-item';
-import { navigateBack } from '../../ui/back-header';
 import { IconButton } from '../../ui/icon-button';
+import { navigateBack } from '../../ui/navigate-back';
 import { MenuSheet } from '../../ui/sheet/menu-sheet';
 import { ThemeProvider, useTheme } from '../../ui/theme/theme';
 import { useItemActions } from '../item-actions/use-item-actions';

@@ -27,13 +27,6 @@ const TRASH = { type: 'trash' } as const;
 beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 describe('paging', () => {
-  beforeAll(() => {
-    // The Reanimated mock that expo-router installs has a `clamp` that returns undefined.
-    jest
-      .spyOn(jest.requireMock('react-native-reanimated'), 'clamp')
-      .mockImplementation(jest.requireActual('react-native-reanimated').clamp);
-  });
-
   test.each([
     ['a fling to the left', { translationX: -60, velocityX: -900 }, 1],
     ['a fling to the right', { translationX: 60, velocityX: 900 }, 3],

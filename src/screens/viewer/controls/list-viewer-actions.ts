@@ -8,7 +8,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { Collection } from '../../../domain/library/collection';
 import type { LibraryItem } from '../../../domain/library/library-item';
 import type { MenuAction } from '../../../ui/sheet/menu-sheet';
-import { SHARE_ICON } from '../../item-actions/selection-actions';
+import { SHARE_ICON } from '../../item-actions/share-icon';
 import type { ItemActions } from '../../item-actions/use-item-actions';
 
 export interface BarAction extends MenuAction {

@@ -1,19 +1,16 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles';
 import { useTheme } from '../../../ui/theme/theme';
-import { durationsMs, radii, spacing } from '../../../ui/theme/tokens';
+import { radii, spacing } from '../../../ui/theme/tokens';
+import { useIsLoadingDelayOver } from '../../../ui/use-is-loading-delay-over';
 
 /** A spinner on a disc, legible on any picture. It appears late, so a quick load does not flash. */
 export function MediaSpinner(): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setIsVisible, durationsMs.loadingDelay, true);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useIsLoadingDelayOver();
   if (!isVisible) return null;
   return (
     <View style={styles.disc}>

@@ -1,5 +1,6 @@
 import type { Neighbourhood } from '../../../domain/library/collection';
 import type { ItemId, LibraryItem } from '../../../domain/library/library-item';
+import { clamp } from '../../../ui/clamp';
 
 /** The number of items loaded on each side of the anchor. */
 export const NEIGHBOUR_COUNT = 30;
@@ -34,7 +35,7 @@ export function createCursor(neighbourhood: Neighbourhood, itemId: ItemId): Curs
 /** Moves by `stepCount` items, positive towards older ones, and stops at the last loaded item. */
 export function moveCursor(cursor: Cursor, stepCount: number): Cursor {
   const { items } = cursor.neighbourhood;
-  const index = Math.min(Math.max(cursor.index + stepCount, 0), items.length - 1);
+  const index = clamp(cursor.index + stepCount, 0, items.length - 1);
   const item = items[index] ?? cursor.item;
   const anchorDistance = Math.abs(index - items.findIndex(({ id }) => id === cursor.anchor.id));
   return {

@@ -8,7 +8,6 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, {
   cancelAnimation,
-  clamp,
   useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
@@ -19,6 +18,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { LibraryItem } from '../../../domain/library/library-item';
+import { clamp } from '../../../ui/clamp';
 import { sizes, spacing } from '../../../ui/theme/tokens';
 import { ItemThumbnail } from '../../media-grid/item-thumbnail';
 import { useApp } from '../../shell/use-app';

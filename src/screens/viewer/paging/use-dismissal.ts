@@ -1,11 +1,11 @@
 import {
-  clamp,
   useDerivedValue,
   useSharedValue,
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { clamp } from '../../../ui/clamp';
 import { viewerSizes } from '../viewer-tokens';
 
 const FULL_PROGRESS_DISTANCE = 2.5 * viewerSizes.dismissDistance;

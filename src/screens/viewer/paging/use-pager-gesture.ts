@@ -1,7 +1,6 @@
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
-  clamp,
   Easing,
   useSharedValue,
   withTiming,
@@ -9,6 +8,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clamp } from '../../../ui/clamp';
 import { durationsMs } from '../../../ui/theme/tokens';
 import { viewerSizes } from '../viewer-tokens';
 import type { Dismissal } from './use-dismissal';

@@ -5,6 +5,7 @@ import { classifyFailure } from '../../../domain/failure';
 import type { LibraryItem } from '../../../domain/library/library-item';
 import type { MediaSource, MediaSources } from '../../../domain/library/media-sources';
 import type { Clock } from '../../../domain/ports/clock';
+import { clamp } from '../../../ui/clamp';
 import { PlaybackSourceLoader } from './playback-source-loader';
 import { createPlaybackStore, type PlaybackState } from './playback-state';
 
@@ -61,7 +62,7 @@ export class Playback {
 
   seekTo(targetSec: number): void {
     const { player, durationSec } = this.state.getState();
-    const positionSec = Math.min(Math.max(targetSec, 0), durationSec);
+    const positionSec = clamp(targetSec, 0, durationSec);
     this.state.setState({ positionSec, hasEnded: false });
     if (player && this.hasSource) player.currentTime = positionSec;
   }

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../ui/empty-state';
+import { EmptyState } from './empty-state';
 
 interface LoadErrorStateProps {
   title: string;
