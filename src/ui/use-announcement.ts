@@ -3,11 +3,11 @@ import { AccessibilityInfo } from 'react-native';
 
 /** Has the screen reader speak `text` each time it changes after the first render. */
 export function useAnnouncement(text: string | null): void {
-  const previousText = useRef(text);
+  const previousTextRef = useRef(text);
   useEffect(() => {
-    if (text !== null && text !== previousText.current) {
+    if (text !== null && text !== previousTextRef.current) {
       AccessibilityInfo.announceForAccessibility(text);
     }
-    previousText.current = text;
+    previousTextRef.current = text;
   }, [text]);
 }

@@ -35,15 +35,19 @@ export function AlbumMenu({ album, onSelect }: AlbumMenuProps): ReactElement {
   const showToast = useToast();
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const withGuard = (action: () => void) => (): void => guard(action);
+  const createGuardedAction = (action: () => void) => (): void => guard(action);
 
   const itemActions: MenuAction[] = [
     { icon: CircleCheck, label: 'Select', onPress: onSelect },
-    { icon: Image, label: 'Set cover', onPress: withGuard(() => openPicker(album.id, 'cover')) },
+    {
+      icon: Image,
+      label: 'Set cover',
+      onPress: createGuardedAction(() => openPicker(album.id, 'cover')),
+    },
     {
       icon: Download,
       label: 'Save album to phone',
-      onPress: withGuard(() =>
+      onPress: createGuardedAction(() =>
         router.push({ pathname: '/restore', params: { albumId: album.id } }),
       ),
     },
@@ -52,20 +56,20 @@ export function AlbumMenu({ album, onSelect }: AlbumMenuProps): ReactElement {
     {
       icon: Smartphone,
       label: 'Add from phone',
-      onPress: withGuard(() => openPicker(album.id, 'phone')),
+      onPress: createGuardedAction(() => openPicker(album.id, 'phone')),
     },
     {
       icon: Cloud,
       label: 'Add from cloud',
-      onPress: withGuard(() => openPicker(album.id, 'cloud')),
+      onPress: createGuardedAction(() => openPicker(album.id, 'cloud')),
     },
     ...(album.itemCount > 0 ? itemActions : []),
-    { icon: Pencil, label: 'Rename', onPress: withGuard(() => setOpenSheet('rename')) },
+    { icon: Pencil, label: 'Rename', onPress: createGuardedAction(() => setOpenSheet('rename')) },
     {
       icon: Trash,
       label: 'Delete album',
       isDestructive: true,
-      onPress: withGuard(() => setOpenSheet('delete')),
+      onPress: createGuardedAction(() => setOpenSheet('delete')),
     },
   ];
 

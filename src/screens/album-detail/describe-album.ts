@@ -2,7 +2,10 @@ import type { AlbumSummary } from '../../domain/library/library-browser';
 import { formatMonth } from '../../ui/format/dates';
 import { formatCount } from '../../ui/format/numbers';
 
-type AlbumFacts = Pick<AlbumSummary, 'itemCount' | 'oldestDay' | 'newestDay' | 'hasPendingEdits'>;
+type DescribedAlbum = Pick<
+  AlbumSummary,
+  'itemCount' | 'oldestDay' | 'newestDay' | 'hasPendingEdits'
+>;
 
 /** "128 items · May 2026", or a range of months. */
 export function describeAlbum({
@@ -10,7 +13,7 @@ export function describeAlbum({
   oldestDay,
   newestDay,
   hasPendingEdits,
-}: AlbumFacts): string {
+}: DescribedAlbum): string {
   const months = new Set([oldestDay, newestDay].filter((day) => day !== null).map(formatMonth));
   return [formatCount(itemCount), [...months].join(' – '), hasPendingEdits && 'Waiting to sync']
     .filter(Boolean)

@@ -58,7 +58,7 @@ export function DateScrubber({ ref, viewport, bottomInset }: DateScrubberProps):
   const dragStart = useSharedValue({ fraction: 0, absoluteY: 0 });
   const isVisible = isScrolling || isDragging;
 
-  const showBriefly = (): void => {
+  const showUntilTimeout = (): void => {
     setIsScrolling(true);
     clearTimeout(hideTimerRef.current);
     hideTimerRef.current = setTimeout(() => setIsScrolling(false), HIDE_DELAY_MS);
@@ -71,7 +71,7 @@ export function DateScrubber({ ref, viewport, bottomInset }: DateScrubberProps):
       const fraction = viewport.getScrollFraction();
       thumbFraction.set(fraction);
       setMonth(viewport.findMonthAtFraction(fraction));
-      showBriefly();
+      showUntilTimeout();
     },
   }));
 
@@ -85,7 +85,7 @@ export function DateScrubber({ ref, viewport, bottomInset }: DateScrubberProps):
 
   const finishDrag = (): void => {
     setIsDragging(false);
-    showBriefly();
+    showUntilTimeout();
   };
 
   const playMonthHaptic = useEffectEvent(() => {

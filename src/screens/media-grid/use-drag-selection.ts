@@ -44,7 +44,7 @@ export function useDragSelection(grid: GridContext, viewport: GridViewport): Pan
   const dragRef = useRef<Drag | null>(null);
   const [isDragging, setIsDragging] = useState(false);
 
-  const selectUpToFinger = (): void => {
+  const selectUpToPointer = (): void => {
     const drag = dragRef.current;
     if (!drag) return;
     const y = clamp(drag.point.y, 0, viewport.height);
@@ -65,7 +65,7 @@ export function useDragSelection(grid: GridContext, viewport: GridViewport): Pan
     const step = computeAutoScrollStep(drag.point.y, viewport.height);
     if (step === 0) return;
     viewport.scrollBy(step);
-    selectUpToFinger();
+    selectUpToPointer();
   });
 
   useEffect(() => {
@@ -93,11 +93,11 @@ export function useDragSelection(grid: GridContext, viewport: GridViewport): Pan
         point,
       };
       setIsDragging(true);
-      selectUpToFinger();
+      selectUpToPointer();
     },
     onUpdate: ({ x, y }) => {
       if (dragRef.current) dragRef.current.point = { x, y };
-      selectUpToFinger();
+      selectUpToPointer();
     },
     onFinalize: () => {
       dragRef.current = null;

@@ -24,13 +24,13 @@ export function useThumbnail(item: LibraryItem): ThumbnailState {
   const [download, setDownload] = useState<ThumbnailState | null>(null);
   const key = `${item.id}:${item.assetId === null ? item.thumbBlobId : item.modifiedAtMs}`;
   const availableSource = mediaSources.getAvailableThumbnail(item);
-  const needsDownload = availableSource === null;
+  const shouldDownload = availableSource === null;
   const loadThumbnail = useEffectEvent((signal: AbortSignal) =>
     mediaSources.loadThumbnail(item, signal),
   );
 
   useEffect(() => {
-    if (!needsDownload) return undefined;
+    if (!shouldDownload) return undefined;
     const abortController = new AbortController();
     const { signal } = abortController;
     let hasFailed = false;
@@ -59,9 +59,9 @@ export function useThumbnail(item: LibraryItem): ThumbnailState {
       abortController.abort();
       for (const unsubscribe of unsubscribeFunctions) unsubscribe();
     };
-  }, [key, needsDownload, connection, access, cloudLibrary]);
+  }, [key, shouldDownload, connection, access, cloudLibrary]);
 
-  return needsDownload && download?.key === key
+  return shouldDownload && download?.key === key
     ? download
     : { key, source: availableSource, problem: null };
 }

@@ -6,8 +6,8 @@ export const MIN_REFRESH_INTERVAL_MS = 250;
 
 /**
  * Reloads the live queries whose tables change. The first change is handled at once. Later ones
- * wait until that reload has finished and rested, so continuous writes can neither cancel every
- * reload nor occupy the database with reads. Returns a function that unsubscribes.
+ * wait for that reload and for an idle delay after it, so continuous writes can neither cancel
+ * every reload nor occupy the database with reads. Returns a function that unsubscribes.
  */
 export function refreshLiveQueriesOnChange(
   browser: Pick<LibraryBrowser, 'subscribe'>,
@@ -29,8 +29,8 @@ export function refreshLiveQueriesOnChange(
       // Invalidation alone would reuse a first load that began before the write.
       await queryClient.cancelQueries(filters);
       await queryClient.invalidateQueries(filters);
-      const restMs = Math.max(MIN_REFRESH_INTERVAL_MS, performance.now() - startedAtMs);
-      await new Promise((resolve) => setTimeout(resolve, restMs));
+      const idleDelayMs = Math.max(MIN_REFRESH_INTERVAL_MS, performance.now() - startedAtMs);
+      await new Promise((resolve) => setTimeout(resolve, idleDelayMs));
     }
     isBusy = false;
   }

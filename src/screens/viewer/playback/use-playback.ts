@@ -28,18 +28,18 @@ export function usePlayback(item: LibraryItem, { isMuted, isSkimming }: Playback
   const [playback, setPlayback] = useState(createPlayback);
   if (playback.item.id !== item.id) setPlayback(createPlayback());
 
-  const autoplay = useEffectEvent(() => {
-    const usesCellularData =
+  const startAutoplay = useEffectEvent(() => {
+    const isOnCellularData =
       item.assetId === null && connection.getState().connectionType === 'cellular';
     const hasStarted = playback.state.getState().player !== null;
-    if (item.kind === 'video' && !hasStarted && !usesCellularData && !isMotionReduced)
+    if (item.kind === 'video' && !hasStarted && !isOnCellularData && !isMotionReduced)
       playback.play();
   });
 
   useEffect(() => () => playback.release(), [playback]);
   useEffect(() => playback.setMuted(isMuted), [playback, isMuted]);
   useEffect(() => {
-    if (!isSkimming) autoplay();
+    if (!isSkimming) startAutoplay();
   }, [playback, isSkimming]);
 
   useFocusEffect(
