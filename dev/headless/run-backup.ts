@@ -7,12 +7,12 @@ import { readManifestRecords } from './read-manifest-records';
 import { runHeadlessApp, type HeadlessOptions } from './run-headless-app';
 import { summarizeTraffic } from './summarize-traffic';
 
-export interface BackupOptions extends HeadlessOptions {
+interface BackupOptions extends HeadlessOptions {
   sourceDirectory: string;
   quality: Quality;
 }
 
-export interface BackupResult {
+interface BackupResult {
   status: BackupStatus;
   /** One line for each item that failed. */
   failureMessages: string[];

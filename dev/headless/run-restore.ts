@@ -6,12 +6,12 @@ import type { RestoreStatus } from '../../src/domain/restore/restore-engine';
 import { runHeadlessApp, type HeadlessOptions } from './run-headless-app';
 import { summarizeTraffic } from './summarize-traffic';
 
-export interface RestoreOptions extends HeadlessOptions {
+interface RestoreOptions extends HeadlessOptions {
   /** The phone's library. Created when missing. */
   outputDirectory: string;
 }
 
-export interface RestoreResult {
+interface RestoreResult {
   status: RestoreStatus;
   /** One line for each item that failed. */
   failureMessages: string[];

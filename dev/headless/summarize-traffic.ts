@@ -1,6 +1,6 @@
 import type { LocalGitHubServer } from '../local-github-server/local-github-server';
 
-export interface TrafficSummary {
+interface TrafficSummary {
   requestCount: number;
   sentByteCount: number;
   receivedByteCount: number;

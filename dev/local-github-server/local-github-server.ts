@@ -30,7 +30,7 @@ const REST_ENDPOINTS = [
   ...RELEASE_ENDPOINTS,
 ];
 
-export interface LocalGitHubServerOptions {
+interface LocalGitHubServerOptions {
   /** Created when missing. Rate-limit counters and device codes are not kept there. */
   dataDirectory: string;
   /** Decides expiries and rate-limit windows. */

@@ -1,7 +1,7 @@
 import { SECOND_MS } from './limits';
 import type { ServerClock } from './server-context';
 
-export interface Quota {
+interface Quota {
   /** Identifies the counter. */
   key: string;
   limit: number;
@@ -10,7 +10,7 @@ export interface Quota {
   cost?: number;
 }
 
-export interface FixedWindowUsage {
+interface FixedWindowUsage {
   isExceeded: boolean;
   usedCount: number;
   resetAtMs: number;

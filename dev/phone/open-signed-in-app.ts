@@ -4,7 +4,7 @@ import type { Settings } from '../../src/domain/settings/settings-store';
 import type { StorageLimits } from '../../src/domain/storage-limits';
 import type { SimulatedPhone } from './simulated-phone';
 
-export interface SignedInAppOptions {
+interface SignedInAppOptions {
   settings?: Partial<Settings>;
   storageLimits?: StorageLimits;
 }

@@ -29,7 +29,7 @@ const HEADLESS_SYSTEM_UI: SystemUi = {
   playHaptic() {},
 };
 
-export interface SimulatedPhoneOptions {
+interface SimulatedPhoneOptions {
   server: LocalGitHubServer;
   /** Holds the phone's database, secure store and cache. */
   deviceDirectory: string;

@@ -6,7 +6,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 /** A cold Metro bundles the whole app before the first page loads. */
 const PAGE_LOAD_TIMEOUT_MS = 300_000;
 
-export interface PhonePageOptions {
+interface PhonePageOptions {
   width?: number;
   height?: number;
   colorScheme?: 'light' | 'dark';

@@ -14,7 +14,7 @@ import type { WebBundle } from './web-bundle';
 
 const SAMPLE_LIBRARY_DIRECTORY = path.join(__dirname, '..', '..', 'sample-library');
 
-export interface PreviewBackendOptions {
+interface PreviewBackendOptions {
   bundle: WebBundle;
   /** Holds the state of both the server and the phone. */
   dataDirectory: string;

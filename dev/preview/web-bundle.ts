@@ -21,7 +21,7 @@ const EXPO_ENVIRONMENT = {
 /** Where the dev entry's page and scripts come from. Any number of previews can share one. */
 export type WebBundle = { metroOrigin: string } | { exportDirectory: string };
 
-export interface MetroProcess {
+interface MetroProcess {
   metroOrigin: string;
   close(): Promise<void>;
 }

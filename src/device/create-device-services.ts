@@ -17,7 +17,7 @@ import { ExpoSecureStore } from './system/expo-secure-store';
 import { ExpoSystemUi } from './system/expo-system-ui';
 
 /** Every service that the phone provides, and the transport that a code host needs. */
-export interface DeviceServices extends Omit<Services, 'codeHost'> {
+interface DeviceServices extends Omit<Services, 'codeHost'> {
   httpTransport: HttpTransport;
 }
 

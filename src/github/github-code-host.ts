@@ -10,7 +10,7 @@ import type { GitHubServices } from './github-services';
 import { GitHubSession } from './github-session';
 import { OAuthClient } from './oauth-client';
 
-export interface GitHubCodeHostOptions extends GitHubServices {
+interface GitHubCodeHostOptions extends GitHubServices {
   /** The id of an OAuth app that has the device flow enabled. */
   clientId: string | undefined;
 }

@@ -12,7 +12,7 @@ import { FakeCodeHostServer } from '../fakes/code-host/fake-code-host-server';
 import type { FakeClock } from '../fakes/fake-clock';
 import { FakeCodeHost } from '../fakes/fake-code-host';
 
-export interface TargetContext {
+interface TargetContext {
   directory: string;
   fileStore: NodeFileStore;
   clock: FakeClock;
@@ -27,7 +27,7 @@ export interface Connection {
 }
 
 /** A connection that can also do what the user does on the website. */
-export interface ControllableConnection extends Connection {
+interface ControllableConnection extends Connection {
   approveCode(): void;
   denyCode(): void;
   expireAccessTokens(): void;

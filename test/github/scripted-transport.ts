@@ -12,7 +12,7 @@ import { createLocalServices } from './create-local-services';
 export const ACCESS_TOKEN = 'gho_secret';
 
 /** An `HttpTransport` without a network. Once its script is used up, a request stalls. */
-export class ScriptedTransport implements HttpTransport {
+class ScriptedTransport implements HttpTransport {
   readonly requests: HttpRequest[] = [];
 
   constructor(

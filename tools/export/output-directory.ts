@@ -14,7 +14,7 @@ import { ExportError } from './export-error';
 
 const HASH_SUFFIX_LENGTH = 8;
 
-export interface OutputFile {
+interface OutputFile {
   /** Relative to the output directory, with `/`. */
   path: string;
   /** Whether a file with the right bytes is there already. */

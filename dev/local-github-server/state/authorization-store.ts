@@ -20,7 +20,7 @@ export interface DeviceAuthorization {
   decision: 'pending' | 'denied' | { approvedBy: User };
 }
 
-export type PollError =
+type PollError =
   'incorrect_device_code' | 'expired_token' | 'access_denied' | 'authorization_pending';
 
 type PollResult =

@@ -125,6 +125,6 @@ export class RepositoryStore {
   }
 }
 
-export function isSameName(left: string, right: string): boolean {
+function isSameName(left: string, right: string): boolean {
   return left.toLowerCase() === right.toLowerCase();
 }

@@ -4,12 +4,12 @@ import { devNull } from 'node:os';
 import { buffer, text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
-export interface GitOptions {
+interface GitOptions {
   input?: Iterable<Buffer> | AsyncIterable<Buffer>;
   environment?: Record<string, string>;
 }
 
-export interface GitResult {
+interface GitResult {
   exitCode: number | null;
   output: Buffer;
   errorOutput: string;

@@ -9,7 +9,7 @@ export interface User {
 export const DEFAULT_USER: User = { id: 1001, login: 'local-user' };
 
 /** Holds SHA-256 digests, so that the data directory never contains a token. */
-export interface GrantRecord {
+interface GrantRecord {
   user: User;
   accessTokenDigest: string;
   refreshTokenDigest: string | null;

@@ -5,7 +5,7 @@ import { defineTable, type SqlBoolean } from '../define-table';
  * `removed`: not stored, and the user trashed or deleted its record, so it is not queued
  * automatically. `absent`: anything else.
  */
-export type CloudState = 'absent' | 'stored' | 'removed';
+type CloudState = 'absent' | 'stored' | 'removed';
 
 /** One asset of the phone library. */
 export interface PhoneItemRow {

@@ -18,7 +18,7 @@ const LIBRARY_NAMES = [
 /** The README that GitHub generates: the repository's name, and at most its description. */
 const GENERATED_README_PATTERN = /^# \S+\s*(?:\n.*\s*)?$/;
 
-export type RepositoryContents =
+type RepositoryContents =
   | { type: 'empty'; headId: string | null }
   | { type: 'library'; headId: string; hasAlbumsFile: boolean }
   | { type: 'unrelated' };

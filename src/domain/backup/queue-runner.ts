@@ -8,7 +8,7 @@ const KEEP_AWAKE_TAG = 'backup';
 /** A shorter run consists of the first, small batches, which say little about the rate. */
 const MIN_MEASURED_RUN_MS = 10_000;
 
-export interface RunnerState {
+interface RunnerState {
   isRunning: boolean;
   /** The run's average time for one job. */
   jobDurationMs: number | null;

@@ -36,7 +36,7 @@ const positionSchema = v.object({
 });
 
 /** How far the local index has followed the repository. */
-export type SyncPosition = v.InferOutput<typeof positionSchema>;
+type SyncPosition = v.InferOutput<typeof positionSchema>;
 
 export const INITIAL_POSITION: SyncPosition = {
   headId: null,
@@ -48,7 +48,7 @@ export const INITIAL_POSITION: SyncPosition = {
   isReadOnly: false,
 };
 
-export interface IndexFiles {
+interface IndexFiles {
   manifest?: Manifest;
   albumsFile?: AlbumsFile;
 }

@@ -23,7 +23,7 @@ import {
 import { planIndexRecovery } from './plan-index-recovery';
 import { RecordWriter } from './record-writer';
 
-export interface SyncState {
+interface SyncState {
   isSyncing: boolean;
   /** Whether the database holds the repository's index. */
   hasIndex: boolean;

@@ -29,14 +29,14 @@ import {
 import type { RecordWriter } from './record-writer';
 
 /** The index files of one commit. `albumsFile` is absent when it equals the stored one. */
-export interface HeadFiles {
+interface HeadFiles {
   headId: string;
   manifest: Manifest;
   albumsFile?: AlbumsFile;
   albumsBlobId: string | null;
 }
 
-export interface IndexUpdaterOptions {
+interface IndexUpdaterOptions {
   access: RepositoryAccess;
   albumWriter: AlbumWriter;
   clock: Clock;

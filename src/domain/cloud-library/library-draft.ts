@@ -4,7 +4,7 @@ import type { DraftTree } from './draft-tree';
 import { getMonthDirectory } from './get-month-directory';
 import { isManifestEntry, listEntryPaths, type ManifestEntry } from './manifest-entry';
 
-export interface MediaFile {
+interface MediaFile {
   /** The record that the file is for. */
   itemHash: string;
   /** `YYYY-MM`. */

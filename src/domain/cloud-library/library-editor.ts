@@ -21,7 +21,7 @@ import {
   type WaitingEditGroup,
 } from './waiting-edits';
 
-export interface EditResult {
+interface EditResult {
   /** Items that are backed up first, and get the edit afterwards. */
   waitingItemCount: number;
 }

@@ -21,7 +21,7 @@ import type { Segment } from './parse-segment';
 import type { PendingEdit } from './pending-edits';
 import { replayEdits } from './replay-edits';
 
-export interface CommitPlanInput {
+interface CommitPlanInput {
   services: Pick<Services, 'clock' | 'cryptography'>;
   limits: StorageLimits;
   database: LocalDatabase;

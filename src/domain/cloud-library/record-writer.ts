@@ -23,7 +23,7 @@ import {
 import type { PendingEdits } from './pending-edits';
 import { toCloudItemRow } from './to-cloud-item-row';
 
-export interface RecordPosition {
+interface RecordPosition {
   segmentIndex: number;
   isInSegment: boolean;
 }

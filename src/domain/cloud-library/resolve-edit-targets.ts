@@ -3,7 +3,7 @@ import { JSON_LIST } from '../../database/sql-statement';
 import type { PhoneItemRow } from '../../database/tables/phone-items';
 import { splitItemIds, type ItemId } from '../library/library-item';
 
-export interface EditTargets {
+interface EditTargets {
   /** The records of the items that have one. */
   hashes: string[];
   /** The records of the cloud items, and of the phone items that are backed up. */

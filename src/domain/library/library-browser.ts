@@ -19,12 +19,12 @@ import { ITEM_TABLES, loadItems } from './load-items';
 
 export type { AlbumSummary };
 
-export interface CollectionSummary {
+interface CollectionSummary {
   itemCount: number;
   cover: LibraryItem | null;
 }
 
-export interface CloudTotals {
+interface CloudTotals {
   itemCount: number;
   /** Includes the trash. */
   byteCount: number;

@@ -1,6 +1,6 @@
 import { toSearchText } from '../../database/to-search-text';
 
-export interface SearchDate {
+interface SearchDate {
   /** A SQL `glob` pattern for `YYYY-MM-DD`. */
   dayPattern: string;
   otherWords: string[];

@@ -21,7 +21,7 @@ const CONTENT_TYPES = {
 /** Each format is named by its usual extension. */
 export type MediaFormat = keyof typeof CONTENT_TYPES;
 
-export interface FileType {
+interface FileType {
   extension: string;
   contentType: string;
 }

@@ -9,7 +9,7 @@ const EXTENSION_PATTERN = /\.[a-z0-9]{1,8}$/i;
 const JPEG_EXTENSION_PATTERN = /^\.jpe?g$/i;
 const LEADING_DOTS_OR_LONE_SURROGATE_PATTERN = /^\.+|[\ud800-\udfff]/gu;
 
-export interface FileNameParts {
+interface FileNameParts {
   baseName: string;
   /** With its dot, or empty. */
   extension: string;

@@ -6,7 +6,7 @@ import type { ConnectionType } from '../ports/network-monitor';
 import { RetryTimer } from '../retry-timer';
 import { isTransferAllowed } from '../settings/settings-store';
 
-export type TransferInterruption =
+type TransferInterruption =
   { kind: 'offline' | 'cellularBlocked' } | { kind: 'stopped'; failure: Failure };
 
 export interface Transfer {

@@ -5,7 +5,7 @@ import { createInvalidResponseError } from '../create-invalid-response-error';
 const FILE_CHUNK_BYTE_COUNT = 1024 * 1024;
 
 /** Returns the next chunk of the input, or null at its end. */
-export type ChunkSource = () => Promise<Uint8Array | null>;
+type ChunkSource = () => Promise<Uint8Array | null>;
 
 /** Reads an input sequentially, a chunk at a time. Reading past its end is `invalidResponse`. */
 export class ByteReader {

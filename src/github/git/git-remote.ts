@@ -21,7 +21,7 @@ import {
   parseListRefsResponse,
 } from './upload-pack';
 
-export interface BranchUpdate {
+interface BranchUpdate {
   oldId: string | null;
   newId: string;
   pack: FinishedPack;

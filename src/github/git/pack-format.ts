@@ -33,7 +33,7 @@ const ENTRY_TYPES: (PackEntryType | undefined)[] = [
   'referenceDelta',
 ];
 
-export interface PackEntryHeader {
+interface PackEntryHeader {
   type: PackEntryType;
   /** The size after inflation. */
   byteCount: number;

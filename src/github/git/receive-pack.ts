@@ -12,7 +12,7 @@ const ZERO_OBJECT_ID = '0'.repeat(40);
 /** The side-band carries the reason for a refusal, and keep-alive packets during processing. */
 const CAPABILITIES = 'report-status side-band-64k quiet';
 
-export interface PushReport {
+interface PushReport {
   isAccepted: boolean;
   /** The server's messages and status lines. */
   text: string;

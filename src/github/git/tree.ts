@@ -19,7 +19,7 @@ export interface TreeEntry {
   objectId: string;
 }
 
-export interface EncodedTree {
+interface EncodedTree {
   content: Uint8Array;
   sortedEntries: TreeEntry[];
 }

@@ -3,7 +3,7 @@ import type { Clock } from '../../domain/ports/clock';
 export const STALL_TIMEOUT_MS = 60_000;
 const TICK_INTERVAL_MS = 5_000;
 
-export interface StallTimer {
+interface StallTimer {
   restart(): void;
   cancel(): void;
 }

@@ -27,7 +27,7 @@ const MIN_BAR_ACTION_WIDTH = 76;
 /** Spares a query for each step of a drag. */
 const FAVOURITE_CHECK_DELAY_MS = 100;
 
-export type SelectionActionName =
+type SelectionActionName =
   | 'favourite'
   | 'addToAlbum'
   | 'share'

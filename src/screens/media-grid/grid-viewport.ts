@@ -13,7 +13,7 @@ export interface Scroller {
   scrollTo(offset: number): void;
 }
 
-export interface ViewportFrame {
+interface ViewportFrame {
   height: number;
   /** The heights of what scrolls above the first block and below the last. */
   headerHeight: number;

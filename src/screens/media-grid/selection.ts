@@ -6,7 +6,7 @@ import type { SystemUi } from '../../domain/ports/system-ui';
 /** `onDemand` starts with a long press, and ends when the last item is deselected. */
 export type SelectionMode = 'onDemand' | 'always' | 'never';
 
-export interface SelectionState {
+interface SelectionState {
   isActive: boolean;
   itemIds: ReadonlySet<ItemId>;
 }

@@ -6,7 +6,7 @@ import type { MediaSource } from '../../domain/library/media-sources';
 import { useApp } from '../shell/use-app';
 import { useLibrary } from '../shell/use-library';
 
-export interface ThumbnailState {
+interface ThumbnailState {
   /** Changes whenever the picture does. */
   key: string;
   source: MediaSource | null;

@@ -7,14 +7,14 @@ import { getMonth } from '../media-grid/grid-layout';
 const MAX_MONTH_COUNT = 6;
 const EVERY_ITEM: Collection = { type: 'search', text: '', filters: [] };
 
-export interface MonthSuggestion {
+interface MonthSuggestion {
   /** `YYYY-MM`. */
   month: string;
   itemCount: number;
   cover: LibraryItem | null;
 }
 
-export interface DateSuggestions {
+interface DateSuggestions {
   recentMonths: MonthSuggestion[];
   years: string[];
 }

@@ -6,7 +6,7 @@ import { useToast } from '../../ui/toast/toast-provider';
 import { describeFailure } from './describe-failure';
 import { useApp } from './use-app';
 
-export type RunAction = (action: () => Promise<unknown>) => void;
+type RunAction = (action: () => Promise<unknown>) => void;
 
 /** Returns a function that starts `action` and shows a toast if it fails. A cancellation is silent. */
 export function useRunAction(): RunAction {

@@ -2,7 +2,7 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 export interface Theme {
   colorScheme: ColorScheme;

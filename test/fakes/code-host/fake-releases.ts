@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { CodeHostError, type RejectionReason } from '../../../src/domain/ports/code-host-error';
 import type { Release, ReleaseAsset } from '../../../src/domain/ports/repository-client';
 
-export interface FakeAsset extends ReleaseAsset {
+interface FakeAsset extends ReleaseAsset {
   releaseId: number;
   bytes: Uint8Array;
 }

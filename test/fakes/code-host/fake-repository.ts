@@ -11,7 +11,7 @@ import {
   type Tree,
 } from './git-tree';
 
-export interface FakeCommit {
+interface FakeCommit {
   id: string;
   message: string;
   tree: Tree;

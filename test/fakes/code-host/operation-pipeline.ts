@@ -2,7 +2,7 @@ import { AbortError, throwIfAborted } from '../../../src/domain/ports/abort-erro
 import type { CodeHost, CodeHostSession } from '../../../src/domain/ports/code-host';
 import type { RepositoryClient } from '../../../src/domain/ports/repository-client';
 
-export type OperationName = Exclude<
+type OperationName = Exclude<
   keyof CodeHost | keyof CodeHostSession | keyof RepositoryClient,
   'isConfigured' | 'openSession' | 'openRepository' | 'stageFiles'
 >;
@@ -23,7 +23,7 @@ export type Interceptor = (
 /** Relative to the moment at which the operation takes effect on the server. */
 export type OperationStage = 'before' | 'after';
 
-export interface HeldOperation {
+interface HeldOperation {
   /** Resolves when an operation is being held. */
   reached: Promise<Operation>;
   release(): void;

@@ -31,7 +31,7 @@ function createServicesWithAssets(assets: FakeAssetInput[]) {
   return services;
 }
 
-export async function renderApp(app: TestApp): Promise<TestApp> {
+async function renderApp(app: TestApp): Promise<TestApp> {
   await renderWithServices(app);
   await waitUntilSettled(app);
   return app;

@@ -12,7 +12,7 @@ const MAX_GROUP_SIZE = 24;
 /** Decoding one photo takes about 50 MB of native memory. */
 const MAX_CONCURRENT_PHOTO_COUNT = 3;
 
-export interface PreparationRequest {
+interface PreparationRequest {
   context: AppContext;
   jobs: QueuedJob[];
   maxByteCount: number;

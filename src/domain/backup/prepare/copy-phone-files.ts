@@ -22,7 +22,7 @@ export interface PhoneFiles {
   pairedVideo: PhoneFile | null;
 }
 
-export interface CopyRequest {
+interface CopyRequest {
   services: Services;
   asset: PhoneAsset;
   directory: string;

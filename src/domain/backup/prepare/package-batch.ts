@@ -17,7 +17,7 @@ import {
 
 const DELETIONS_PER_TASK = 25;
 
-export interface PackagedArchive {
+interface PackagedArchive {
   path: string;
   byteCount: number;
   sha256: string;
@@ -39,7 +39,7 @@ export interface BatchPackage {
   byteCount: number;
 }
 
-export interface PackageRequest {
+interface PackageRequest {
   context: AppContext;
   items: PreparedItem[];
   directory: string;

@@ -18,7 +18,7 @@ import { RecordMatcher } from '../record-matcher';
 import { copyPhoneFiles, type PhoneFile, type PhoneFiles } from './copy-phone-files';
 import type { ItemUpload, PreparedFile, PreparedItem, PreparedResource } from './prepared-item';
 
-export interface ItemRequest {
+interface ItemRequest {
   context: AppContext;
   job: QueuedJob;
   directory: string;

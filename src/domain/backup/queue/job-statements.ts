@@ -5,7 +5,7 @@ import { computeRetryDelayMs } from '../../compute-retry-delay';
 import type { Clock } from '../../ports/clock';
 import type { UploadFailureReason } from '../backup-status';
 
-export const MAX_ATTEMPT_COUNT = 5;
+const MAX_ATTEMPT_COUNT = 5;
 export const USER_PRIORITY = 1;
 
 const DAY_MS = 86_400_000;
@@ -16,7 +16,7 @@ const PERMANENT_REASONS: UploadFailureReason[] = ['emptyFile', 'tooLarge'];
 export const RESET_ATTEMPTS = `is_failed = 0, attempt_count = 0, last_error = null,
   required_byte_count = null, next_attempt_at_ms = 0`;
 
-export interface JobFailure {
+interface JobFailure {
   reason: UploadFailureReason;
   requiredByteCount?: number;
   /** Replaces the backoff. */

@@ -15,7 +15,7 @@ interface QueueTotals extends BackupCounts {
   requiredByteCount: number | null;
 }
 
-export interface QueueSummary extends QueueTotals {
+interface QueueSummary extends QueueTotals {
   lastBackupAtMs: number | null;
   /** Whether an uploaded asset can be forgotten or deleted. */
   hasResolvableUploads: boolean;

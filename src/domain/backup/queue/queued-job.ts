@@ -18,7 +18,7 @@ export function isAttemptDue(nextAttemptAtMs: number, nowMs: number): boolean {
   return nextAttemptAtMs <= nowMs || nextAttemptAtMs > nowMs + MAX_RETRY_DELAY_MS;
 }
 
-export interface DueJobQuery {
+interface DueJobQuery {
   nowMs: number;
   limit: number;
   excludedAssetIds: string[];

@@ -14,7 +14,7 @@ const MAX_CHANGE_DELAY_MS = 30_000;
 /** While the library keeps changing, as in a restore, scans take about a fifth of the time. */
 const CHANGE_DELAY_PER_SCAN_MS = 4;
 
-export interface ScanState {
+interface ScanState {
   /** Null until it is first read. */
   permission: MediaPermission | null;
   hasLocationAccess: boolean;

@@ -15,7 +15,7 @@ import { uploadBatchAssets } from './upload-batch-assets';
 
 const ITEMS_PER_TASK = 50;
 
-export interface TransferRequest {
+interface TransferRequest {
   context: AppContext;
   items: PreparedItem[];
   batchPackage: BatchPackage;

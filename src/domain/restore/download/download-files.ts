@@ -7,7 +7,7 @@ import { downloadAvailableBlobs, tryDownload } from './download-available-blobs'
 import { DownloadedFiles, PurgedFileError, type LocalCopy } from './downloaded-files';
 import { planDownloads, type ArchiveRange, type DownloadPlan } from './plan-downloads';
 
-export interface FilesDownload extends TransferOptions {
+interface FilesDownload extends TransferOptions {
   files: StoredFile[];
   /** An empty directory, which the caller deletes when it has consumed the files. */
   directory: string;

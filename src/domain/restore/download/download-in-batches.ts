@@ -23,11 +23,11 @@ export interface DownloadContext {
 }
 
 /** The files of one item are always in the same batch. */
-export interface DownloadItem {
+interface DownloadItem {
   files: StoredFile[];
 }
 
-export interface BatchedDownload<Item extends DownloadItem> {
+interface BatchedDownload<Item extends DownloadItem> {
   /** In capture order, which keeps the files of an archive together. */
   items: AsyncIterable<Item> | Iterable<Item>;
   /** Called for one batch at a time, in order. */

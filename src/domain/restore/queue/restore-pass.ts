@@ -30,7 +30,7 @@ interface DamagedPart extends SuspectFile {
   error: DamagedFileError;
 }
 
-export interface PassOptions {
+interface PassOptions {
   signal: AbortSignal;
   onJobFinished(): void;
   onProgress(downloadedByteCount: number): void;

@@ -21,7 +21,7 @@ export interface FailedRestore {
   failure: Failure;
 }
 
-export interface RestoreTotals {
+interface RestoreTotals {
   itemCounts: Record<RestoreJobStatus, number>;
   totalByteCount: number;
   finishedByteCount: number;

@@ -4,7 +4,7 @@ import type { ReleaseAsset, RepositoryClient } from '../../ports/repository-clie
 import type { ThumbnailFile } from '../record-damage';
 
 /** `intact` is proven by a digest. `present` means that the listings show nothing wrong. */
-export type FileCondition = 'intact' | 'present' | 'missing' | 'altered';
+type FileCondition = 'intact' | 'present' | 'missing' | 'altered';
 
 export interface RepositoryListing {
   headId: string | null;

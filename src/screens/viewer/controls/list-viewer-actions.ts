@@ -16,7 +16,7 @@ export interface BarAction extends MenuAction {
   isSelected?: boolean;
 }
 
-export interface ViewerActions {
+interface ViewerActions {
   barActions: BarAction[];
   menuActions: MenuAction[];
 }
