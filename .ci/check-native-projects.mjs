@@ -7,7 +7,9 @@ import { join, resolve } from 'node:path';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugins'];
 
-/** The app's manifest and those of its linked npm packages. Gradle's Maven libraries can add more. */
+/**
+ * The app's manifest and those of its linked npm packages. Gradle's Maven libraries can add more.
+ */
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_MEDIA_LOCATION',
   'ACCESS_NETWORK_STATE',

@@ -5,7 +5,8 @@ const ANCHOR = '    reactNativeFactory = factory\n';
 // In a debug build, expo-dev-client decides which bundle to load.
 const START_RUNTIME_CODE = `
 #if !DEBUG
-    // No scene connects in a background launch. This has no effect once a scene has started the runtime.
+    // No scene connects in a background launch. This has no effect once a scene has started the
+    // runtime.
     DispatchQueue.main.asyncAfter(deadline: .now() + 2) {
       factory.rootViewFactory.initializeReactHost(
         launchOptions: nil,

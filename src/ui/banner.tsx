@@ -22,7 +22,9 @@ interface BannerProps {
   onPress?: () => void;
 }
 
-/** Has the screen's side margins. The action moves to its own line when the message needs the width. */
+/**
+ * Has the screen's side margins. The action moves to its own line when the message needs the width.
+ */
 export function Banner({
   icon,
   message,

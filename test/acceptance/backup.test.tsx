@@ -51,7 +51,9 @@ describe('Space saver preset', () => {
 });
 
 describe('resume after force-quit', () => {
-  /** The first launch never returns from its sixth commit, and runs no clean-up before the second. */
+  /**
+   * The first launch never returns from its sixth commit, and runs no clean-up before the second.
+   */
   async function relaunchAfterFiveUploads(): Promise<TestApp> {
     const firstLaunch = await createSignedInApp({ limits: { maxBatchItemCount: 1 } });
     const { services, limits } = firstLaunch;

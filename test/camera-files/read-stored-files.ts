@@ -36,7 +36,9 @@ export interface StoredFile extends v.InferOutput<typeof PartSchema> {
   entry: Entry | null;
 }
 
-/** Reads a backup with git alone, so that no defect of the app's reader can hide one of its writer. */
+/**
+ * Reads a backup with git alone, so that no defect of the app's reader can hide one of its writer.
+ */
 export function readStoredFiles(dataDirectory: string): StoredFile[] {
   const gitDirectory = join(dataDirectory, 'photo-library.git');
   const readTreeFile = (path: string): Buffer =>

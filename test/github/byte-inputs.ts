@@ -3,7 +3,9 @@ import { createHash } from 'node:crypto';
 import { CodeHostError } from '../../src/domain/ports/code-host-error';
 import { ByteReader } from '../../src/github/git/byte-reader';
 
-/** Incompressible bytes that depend only on `seed`. A shorter result is a prefix of a longer one. */
+/**
+ * Incompressible bytes that depend only on `seed`. A shorter result is a prefix of a longer one.
+ */
 export function createSeededBytes(seed: number, byteCount: number): Buffer {
   return createHash('shake128', { outputLength: byteCount }).update(String(seed)).digest();
 }

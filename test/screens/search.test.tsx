@@ -29,7 +29,9 @@ const LIVE_PHOTO = createPhoto('fountain.jpg', '2019-08-20T11:00', {
 const NEW_PHOTO = createPhoto('breakfast.jpg', '2026-06-15T08:00');
 const LIBRARY = [NEW_PHOTO, BEACH, HARBOUR, VIDEO, FOREST, LIVE_PHOTO];
 
-/** `NEW_PHOTO` is not backed up, `HARBOUR` is a favourite, and `FOREST` is in the album "Zürich". */
+/**
+ * `NEW_PHOTO` is not backed up, `HARBOUR` is a favourite, and `FOREST` is in the album "Zürich".
+ */
 async function renderOfflineSearch(): Promise<TestApp> {
   const app = await createBackedUpPhone(LIBRARY.slice(1), async (phone) => {
     await phone.editor.setFavourite(await getCloudIds(phone, [HARBOUR]), true);

@@ -8,7 +8,9 @@ import { openFixtureDatabase } from './load-fixture';
 
 const resolvePath = setUpTemporaryDirectory();
 
-/** Every column, index and trigger after migration. A migration appends its columns, so it sorts. */
+/**
+ * Every column, index and trigger after migration. A migration appends its columns, so it sorts.
+ */
 async function describeMigratedSchema(connection: SqlConnection): Promise<string[]> {
   await migrateSchema(connection, schema, migrations);
   const rows = await connection.selectRows(

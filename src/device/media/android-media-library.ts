@@ -8,7 +8,10 @@ import { ExpoMediaLibrary } from './expo-media-library';
 
 const FIRST_API_LEVEL_WITH_LOCATION_REDACTION = 29;
 
-/** An asset id is a `content://` URI. An edit replaces the asset's file, and motion is embedded in it. */
+/**
+ * An asset id is a `content://` URI. An edit replaces the asset's file, and motion is embedded in
+ * it.
+ */
 export class AndroidMediaLibrary extends ExpoMediaLibrary {
   async hasLocationAccess(): Promise<boolean> {
     if (Number(Platform.Version) < FIRST_API_LEVEL_WITH_LOCATION_REDACTION) return true;

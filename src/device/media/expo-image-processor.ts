@@ -63,7 +63,10 @@ export class ExpoImageProcessor implements ImageProcessor {
     }
   }
 
-  /** On Android, `saveAsync` ignores the result of `Bitmap.compress` and can resolve with a truncated file. */
+  /**
+   * On Android, `saveAsync` ignores the result of `Bitmap.compress` and can resolve with a
+   * truncated file.
+   */
   private async assertCompleteJpeg(path: string): Promise<void> {
     const fileByteCount = (await this.fileStore.getByteCount(path)) ?? 0;
     const byteCount = END_OF_IMAGE_MARKER.length;

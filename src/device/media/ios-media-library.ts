@@ -25,7 +25,10 @@ async function runWithAsset<Result>(
   }
 }
 
-/** The file is in the Photos store: never move or delete it. Since iOS 18, a video's URI can have a fragment. */
+/**
+ * The file is in the Photos store: never move or delete it. Since iOS 18, a video's URI can have a
+ * fragment.
+ */
 async function resolveFile(asset: Asset, version: AssetUriVersion): Promise<File> {
   const uri = await detectStorageFull(0, () => asset.getUri({ version }));
   return new File(uri.replace(/#.*/, ''));
@@ -49,7 +52,9 @@ async function findEditedFile(asset: Asset, original: File): Promise<File | null
   return current.uri === original.uri ? null : current;
 }
 
-/** Copies the edit when there is one, else the original. Needs no direct access to the Photos store. */
+/**
+ * Copies the edit when there is one, else the original. Needs no direct access to the Photos store.
+ */
 async function exportLatestVersion(asset: Asset, destinationPath: string): Promise<void> {
   const destination = getCacheFile(destinationPath);
   await detectStorageFull(0, async () => {

@@ -126,7 +126,9 @@ export class BackupEngine implements Worker {
     await this.runDueJobs();
   }
 
-  /** Runs failed and delayed jobs now: those of `assetIds`, or all. Also rechecks the repository. */
+  /**
+   * Runs failed and delayed jobs now: those of `assetIds`, or all. Also rechecks the repository.
+   */
   async retryUploads(assetIds?: string[]): Promise<void> {
     const { access, cloudLibrary } = this.context;
     await this.queue.retryJobs(assetIds);

@@ -172,7 +172,9 @@ export class LibraryEditor {
     });
   }
 
-  /** The phone's copy of a trashed item is still on the Timeline, and the user expects to see it. */
+  /**
+   * The phone's copy of a trashed item is still on the Timeline, and the user expects to see it.
+   */
   private async restoreTrashedHashes(hashes: string[]): Promise<void> {
     const { cloudLibrary, database } = this.context;
     const trashedRows = await database.selectRows<{ id: string }>(

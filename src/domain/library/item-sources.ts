@@ -75,7 +75,8 @@ export async function listItemSources(
       return [
         {
           origin: 'cloud',
-          // `cross join` fixes the join order, so that the cost follows the album's size or the day's.
+          // `cross join` fixes the join order, so that the cost follows the album's size or the
+          // day's.
           from: 'album_items member cross join cloud_items item on item.id = member.item_hash',
           fromWithinDay:
             'cloud_items item cross join album_items member on item.id = member.item_hash',

@@ -118,7 +118,9 @@ function createRootEntries(fields: ExifFields, exifOffset: number, gpsOffset: nu
   ];
 }
 
-/** `entries` must be in tag order. `offset` is the directory's position after the TIFF signature. */
+/**
+ * `entries` must be in tag order. `offset` is the directory's position after the TIFF signature.
+ */
 function encodeDirectory(entries: Entry[], offset: number): number[] {
   const table = encodeUint16(entries.length);
   const nextDirectoryPointer = encodeUint32(0);

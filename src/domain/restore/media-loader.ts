@@ -188,7 +188,9 @@ export class MediaLoader implements MediaSources, Worker {
     });
   }
 
-  /** Lets `stop` abort the operation and wait for it, so that nothing is written after a sign-out. */
+  /**
+   * Lets `stop` abort the operation and wait for it, so that nothing is written after a sign-out.
+   */
   private runOperation<Result>(
     signal: AbortSignal | undefined,
     operation: (signal: AbortSignal) => Promise<Result>,

@@ -13,7 +13,8 @@ const OUTPUT_CHUNK_BYTE_COUNT = 64 * 1024;
 /**
  * Inflates the zlib stream of one pack entry, which must hold `byteCount` bytes, and leaves `pack`
  * at the next entry. A pack has no compressed lengths, so this needs pako: fflate does not report
- * where a stream ends. The Adler-32 is skipped, since it is slow and the object id covers the bytes.
+ * where a stream ends. The Adler-32 is skipped, since it is slow and the object id covers the
+ * bytes.
  */
 export async function inflateEntry(
   pack: ByteReader,

@@ -47,7 +47,9 @@ export function AlbumHeading({ name, caption, cover }: AlbumHeadingProps): React
   );
 }
 
-/** A thumbnail is too small for the cover. It stays visible until this has loaded, or if it fails. */
+/**
+ * A thumbnail is too small for the cover. It stays visible until this has loaded, or if it fails.
+ */
 function FullImage({ item }: { item: LibraryItem }): ReactElement | null {
   const { isDemo, mediaSources } = useLibrary();
   const { data: source } = useQuery({

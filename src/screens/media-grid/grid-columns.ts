@@ -17,7 +17,9 @@ export function getColumnCount(gridWidth: number, columnOffset: number): number 
   return Math.max(MIN_COLUMN_COUNT, getDefaultColumnCount(gridWidth) + offset);
 }
 
-/** The column offset whose tiles are nearest in size to the pinched ones, at least one step away. */
+/**
+ * The column offset whose tiles are nearest in size to the pinched ones, at least one step away.
+ */
 export function computePinchedColumnOffset(
   gridWidth: number,
   columnCount: number,

@@ -111,7 +111,9 @@ export function getItemWindow(
   return { day, offset: offset + itemIndex - firstItemIndex, limit: itemCount };
 }
 
-/** Its limit is the block's capacity, so the query keeps its key when the day gains or loses items. */
+/**
+ * Its limit is the block's capacity, so the query keeps its key when the day gains or loses items.
+ */
 export function getBlockWindow(
   { columnCount }: GridLayout,
   { day, offset }: GridBlock,

@@ -148,7 +148,9 @@ export function GridList({
   );
 }
 
-/** Scrolls to the item that the Viewer shows, so that its tile is visible when the Viewer closes. */
+/**
+ * Scrolls to the item that the Viewer shows, so that its tile is visible when the Viewer closes.
+ */
 function useViewedItemReveal({ collection }: GridContext, viewport: GridViewport): void {
   const { browser } = useLibrary();
   const runLatestTask = useLatestTask();

@@ -14,7 +14,9 @@ function createScroller(initialOffset = 0): Scroller {
   return { getOffset: () => offset, scrollTo: (newOffset) => void (offset = newOffset) };
 }
 
-/** With the defaults, the days' first rows are at offsets 180, 420 and 1,510, and the end at 2,510. */
+/**
+ * With the defaults, the days' first rows are at offsets 180, 420 and 1,510, and the end at 2,510.
+ */
 function createViewport(
   scroller: Scroller,
   dayCounts: DayCount[] = DAY_COUNTS,

@@ -5,7 +5,9 @@ import { useTheme } from '../../ui/theme/theme';
 import { useIsDemo } from '../shell/use-is-demo';
 import { useRunAction } from '../shell/use-run-action';
 
-/** Pull to refresh. There is none without `refresh`, or in the demo, which has nothing to reload. */
+/**
+ * Pull to refresh. There is none without `refresh`, or in the demo, which has nothing to reload.
+ */
 export function useRefreshControl(
   refresh: (() => Promise<unknown>) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {

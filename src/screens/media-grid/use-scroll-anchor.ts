@@ -5,13 +5,17 @@ import type { GridViewport, Point, Scroller } from './grid-viewport';
 const TOP_LEFT: Point = { x: 0, y: 0 };
 
 interface ScrollAnchor {
-  /** Keeps the item at `point` in place through the next change, instead of the first visible one. */
+  /**
+   * Keeps the item at `point` in place through the next change, instead of the first visible one.
+   */
   setAnchorPoint: (point: Point) => void;
   /** Call it when the content's size changes: a scroll view clamps an offset to its old size. */
   repeatCorrection: () => void;
 }
 
-/** Keeps the same items on screen after a pinch, a rotation, or a change to the items above them. */
+/**
+ * Keeps the same items on screen after a pinch, a rotation, or a change to the items above them.
+ */
 export function useScrollAnchor(viewport: GridViewport, scroller: Scroller): ScrollAnchor {
   const previousViewportRef = useRef(viewport);
   const anchorPointRef = useRef(TOP_LEFT);

@@ -24,7 +24,10 @@ export function createLiveQueryOptions<Result>(
   };
 }
 
-/** Loads `query` again after writes to its tables. When its key changes, the previous data stays until the new data arrives. */
+/**
+ * Loads `query` again after writes to its tables. When its key changes, the previous data stays
+ * until the new data arrives.
+ */
 export function useLiveQuery<Result>(
   query: LiveQuery<Result>,
   { isEnabled = true } = {},

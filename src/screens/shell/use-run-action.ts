@@ -8,7 +8,9 @@ import { useApp } from './use-app';
 
 type RunAction = (action: () => Promise<unknown>) => void;
 
-/** Returns a function that starts `action` and shows a toast if it fails. A cancellation is silent. */
+/**
+ * Returns a function that starts `action` and shows a toast if it fails. A cancellation is silent.
+ */
 export function useRunAction(): RunAction {
   const { clock } = useApp().services;
   const showToast = useToast();

@@ -106,8 +106,8 @@ export function getArchivedByteCount({ name, byteCount }: ArchiveEntry): number 
 }
 
 /**
- * Moves the entries' files into a new uncompressed ZIP file of under 4 GiB. Equal entries give equal
- * bytes. Returns the archive's size and, by entry name, the offset of each file's bytes.
+ * Moves the entries' files into a new uncompressed ZIP file of under 4 GiB. Equal entries give
+ * equal bytes. Returns the archive's size and, by entry name, the offset of each file's bytes.
  */
 export async function writeArchive(
   services: Pick<Services, 'clock' | 'fileStore'>,

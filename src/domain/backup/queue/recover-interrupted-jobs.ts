@@ -4,8 +4,8 @@ import { createFailureStatement, createUpdateJobsStatement } from './job-stateme
 
 /**
  * Handles the jobs that were being prepared when the process ended. The first time, any of them or
- * the user may have ended it, so they only become suspects. A suspect is prepared while nothing else
- * runs, so its interruption counts as an attempt.
+ * the user may have ended it, so they only become suspects. A suspect is prepared while nothing
+ * else runs, so its interruption counts as an attempt.
  */
 export async function recoverInterruptedJobs({ database, services }: AppContext): Promise<void> {
   const jobs = await database.selectRows<UploadJobRow>(

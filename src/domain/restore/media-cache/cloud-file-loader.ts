@@ -15,7 +15,9 @@ import { getStoredExtension } from '../file-names';
 import { recordDamage } from '../record-damage';
 import type { FileCache } from './file-cache';
 
-/** `latestVersion` is the latest edit, else the original. `pairedVideo` is a Live Photo's motion. */
+/**
+ * `latestVersion` is the latest edit, else the original. `pairedVideo` is a Live Photo's motion.
+ */
 export type ItemPart = 'latestVersion' | 'pairedVideo';
 
 export interface LocalFile {

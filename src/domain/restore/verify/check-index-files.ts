@@ -17,7 +17,9 @@ const storedSegmentBlobIds = new StoredValue(
   {},
 );
 
-/** A sync reads a segment only once, so it does not notice a later change that stops a new phone. */
+/**
+ * A sync reads a segment only once, so it does not notice a later change that stops a new phone.
+ */
 async function checkSegments(
   { cloudLibrary, database, services }: AppContext,
   client: RepositoryClient,
@@ -46,7 +48,9 @@ async function checkSegments(
   await storedSegmentBlobIds.write(database, Object.fromEntries(blobIds));
 }
 
-/** Syncs, and restores from the history each index file that cannot be read. Returns their paths. */
+/**
+ * Syncs, and restores from the history each index file that cannot be read. Returns their paths.
+ */
 export async function checkIndexFiles(context: AppContext, signal: AbortSignal): Promise<string[]> {
   try {
     await context.cloudLibrary.sync(signal);

@@ -40,7 +40,8 @@ export function ViewerPage({
 }: ViewerPageProps): ReactElement {
   const isCurrent = playback.item.id === item.id;
   const fullImage = useFullImage(item, { isCurrent, isSkimming });
-  // The recorded size can be unknown, and an edit can be cropped, so the decoded picture corrects it.
+  // The recorded size can be unknown, and an edit can be cropped, so the decoded picture corrects
+  // it.
   const [aspectRatio, setAspectRatio] = useState(
     item.width && item.height ? item.width / item.height : size.width / size.height,
   );

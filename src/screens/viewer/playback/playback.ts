@@ -10,10 +10,15 @@ import { PlaybackSourceLoader } from './playback-source-loader';
 import { createPlaybackStore, type PlaybackState } from './playback-state';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.1;
-/** A source that plays for this long has worked, so its later failure starts a new series of attempts. */
+/**
+ * A source that plays for this long has worked, so its later failure starts a new series of
+ * attempts.
+ */
 const MIN_SUCCESSFUL_PLAYBACK_SEC = 3;
 const SCRUBBING_SEEK_TOLERANCE_SEC = 0.5;
-/** When a link expires during playback, a player can buffer indefinitely without reporting an error. */
+/**
+ * When a link expires during playback, a player can buffer indefinitely without reporting an error.
+ */
 export const STALL_TIMEOUT_MS = 20_000;
 
 interface PlaybackDependencies {
@@ -22,7 +27,9 @@ interface PlaybackDependencies {
   createPlayer: () => VideoPlayer;
 }
 
-/** Plays one video, or one Live Photo's motion, and continues from the same position after errors. */
+/**
+ * Plays one video, or one Live Photo's motion, and continues from the same position after errors.
+ */
 export class Playback {
   readonly state: StoreApi<PlaybackState>;
   private sourceLoader: PlaybackSourceLoader;
