@@ -1,7 +1,7 @@
 import type { TestServices } from '../test/fakes/create-test-services';
-import { createPhone } from '../test/support/backup-fixtures';
+import { createPhotoInputs } from '../test/support/asset-inputs';
+import { createPhone } from '../test/support/launch-app';
 import { readEntries } from '../test/support/read-library';
-import { createPhotoInputs } from '../test/support/restore-fixtures';
 import { registerApp } from './register-app';
 
 const PHOTO_COUNT = 2;

@@ -1,4 +1,6 @@
-import { createPhone, listBadges, runBackup } from '../../test/support/backup-fixtures';
+import { runBackup } from '../../test/support/backup-fixtures';
+import { createPhone } from '../../test/support/launch-app';
+import { listBadges } from '../../test/support/read-library';
 
 test('backs up after a second start when the first one failed', async () => {
   const app = await createPhone([{}]);

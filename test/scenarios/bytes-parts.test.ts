@@ -1,27 +1,22 @@
+import { strToU8 } from 'fflate';
+
 import { PAIRED_VIDEO_TIMEOUT_MS } from '../../src/domain/backup/prepare/copy-phone-files';
 import { listStoredFiles } from '../../src/domain/cloud-library/manifest-entry';
 import { createFakeJpeg } from '../fakes/create-fake-jpeg';
+import { advanceTime, getBackupState, runBackup } from '../support/backup-fixtures';
+import { createPhone, launchBackedUpPhone, type TestApp } from '../support/launch-app';
 import {
-  advanceTime,
-  createPhone,
-  getBackupState,
-  listBadges,
-  listStoredNames,
-  readStoredBytes,
-  runBackup,
-} from '../support/backup-fixtures';
-import type { TestApp } from '../support/launch-app';
-import { listFileNames } from '../support/read-library';
-import {
-  encodeText,
   getEntry,
   getRepository,
-  launchBackedUpPhone,
-} from '../support/restore-fixtures';
+  listBadges,
+  listFileNames,
+  listStoredNames,
+  readStoredBytes,
+} from '../support/read-library';
 
 const ORIGINAL = createFakeJpeg({ seed: 'original' });
 const EDIT = createFakeJpeg({ seed: 'edit' });
-const MOTION = encodeText('motion');
+const MOTION = strToU8('motion');
 
 function readAllParts(app: TestApp, fileName: string): (Uint8Array | null)[] {
   return listStoredFiles(getEntry(app, fileName)).map((file) => readStoredBytes(app, file));

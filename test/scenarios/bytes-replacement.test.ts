@@ -1,12 +1,13 @@
-import { createPhotoInput, listBadges, readStoredBytes } from '../support/backup-fixtures';
-import { launchSecondDevice, type TestApp } from '../support/launch-app';
+import { createPhotoInput } from '../support/asset-inputs';
+import { launchBackedUpPhone, launchSecondDevice, type TestApp } from '../support/launch-app';
 import {
   getEntry,
   getItemId,
   getRepository,
-  launchBackedUpPhone,
-  runRestore,
-} from '../support/restore-fixtures';
+  listBadges,
+  readStoredBytes,
+} from '../support/read-library';
+import { runRestore } from '../support/restore-fixtures';
 
 describe('after the quality is raised', () => {
   const photo = createPhotoInput('A.JPG', 20_000);

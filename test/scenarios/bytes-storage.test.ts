@@ -2,23 +2,12 @@ import { unzipSync } from 'fflate';
 
 import { CodeHostError } from '../../src/domain/ports/code-host-error';
 import { createFakeVideo } from '../fakes/create-fake-video';
-import {
-  computeSha256,
-  createPhone,
-  getBackupState,
-  readStoredBytes,
-  runBackup,
-} from '../support/backup-fixtures';
-import type { TestApp } from '../support/launch-app';
-import { readEntries } from '../support/read-library';
-import {
-  createPhotoInputs,
-  getEntry,
-  getRepository,
-  launchBackedUpPhone,
-  STORAGE_LAYOUT_CASES,
-  STORAGE_LAYOUTS,
-} from '../support/restore-fixtures';
+import { createPhotoInputs } from '../support/asset-inputs';
+import { getBackupState, runBackup } from '../support/backup-fixtures';
+import { computeSha256 } from '../support/compute-sha256';
+import { createPhone, launchBackedUpPhone, type TestApp } from '../support/launch-app';
+import { getEntry, getRepository, readEntries, readStoredBytes } from '../support/read-library';
+import { STORAGE_LAYOUT_CASES, STORAGE_LAYOUTS } from '../support/storage-layouts';
 
 function listReleaseTags(app: TestApp): string[] {
   return getRepository(app)

@@ -1,4 +1,5 @@
 import ExifReader from 'exifreader';
+import { strToU8 } from 'fflate';
 import sharp from 'sharp';
 
 import { SharpImageProcessor } from '../../dev/stand-ins/sharp-image-processor';
@@ -7,8 +8,9 @@ import { NodeFileStore } from '../../tools/node/node-file-store';
 import { CAMERA_EXIF, createTestImage } from '../fakes/create-test-image';
 import { createTestServices, type TestServices } from '../fakes/create-test-services';
 import { setUpTemporaryDirectory } from '../fakes/set-up-temporary-directory';
-import { createPhone, readStoredBytes, runBackup } from '../support/backup-fixtures';
-import { encodeText, getEntry, getRepository } from '../support/restore-fixtures';
+import { runBackup } from '../support/backup-fixtures';
+import { createPhone } from '../support/launch-app';
+import { getEntry, getRepository, readStoredBytes } from '../support/read-library';
 
 const resolvePath = setUpTemporaryDirectory();
 
@@ -89,7 +91,7 @@ test.each([
 });
 
 test('stores an undecodable file without a thumbnail', async () => {
-  const { entry } = await backUpFile(encodeText('not an image'), 'original');
+  const { entry } = await backUpFile(strToU8('not an image'), 'original');
 
   expect(entry).toMatchObject({ thumb: null, thumbBlobId: null, thumbhash: null });
 });

@@ -1,10 +1,9 @@
 import { createFakeVideo } from '../fakes/create-fake-video';
 import { createTestImage } from '../fakes/create-test-image';
 import type { FakeAssetInput } from '../fakes/fake-media-library';
-import { createPhone, listBadges, runBackup } from '../support/backup-fixtures';
-import type { TestApp } from '../support/launch-app';
-import { listItems } from '../support/read-library';
-import { getEntry, launchBackedUpPhone } from '../support/restore-fixtures';
+import { runBackup } from '../support/backup-fixtures';
+import { createPhone, launchBackedUpPhone, type TestApp } from '../support/launch-app';
+import { getEntry, listBadges, listItems } from '../support/read-library';
 
 async function listDays(app: TestApp, type: 'phone' | 'cloud'): Promise<string[]> {
   return (await listItems(app, { type })).map(({ day }) => day);

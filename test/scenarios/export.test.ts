@@ -1,22 +1,18 @@
 import * as fs from 'node:fs';
 import { join, relative } from 'node:path';
 
+import { strToU8 } from 'fflate';
+
 import { CodeHostError } from '../../src/domain/ports/code-host-error';
 import type { ExportServices } from '../../tools/export/export-library';
 import { runExportCommand } from '../../tools/export/run-export-command';
 import { FakeCodeHost } from '../fakes/fake-code-host';
 import { setUpTemporaryDirectory } from '../fakes/set-up-temporary-directory';
-import type { TestApp } from '../support/launch-app';
-import {
-  createPhotoInputs,
-  encodeText,
-  getEntry,
-  getItemId,
-  getRepository,
-  launchBackedUpPhone,
-  listPhoneFiles,
-  STORAGE_LAYOUT_CASES,
-} from '../support/restore-fixtures';
+import { createPhotoInputs } from '../support/asset-inputs';
+import { launchBackedUpPhone, type TestApp } from '../support/launch-app';
+import { getEntry, getItemId, getRepository } from '../support/read-library';
+import { listPhoneFiles } from '../support/restore-fixtures';
+import { STORAGE_LAYOUT_CASES } from '../support/storage-layouts';
 
 const MONTH = '2025/03';
 const createdAtMs = Date.parse('2025-03-04T10:00:00Z');
@@ -65,7 +61,7 @@ function createNamedPhotos(fileNames: string[]) {
   return fileNames.map((fileName, index) => ({
     fileName,
     createdAtMs,
-    bytes: encodeText(`photo ${index}`),
+    bytes: strToU8(`photo ${index}`),
   }));
 }
 
@@ -89,7 +85,7 @@ describe('an export', () => {
   });
 
   test('writes every part', async () => {
-    const parts = { pairedVideo: encodeText('motion'), editBytes: encodeText('edit') };
+    const parts = { pairedVideo: strToU8('motion'), editBytes: strToU8('edit') };
     const app = await launchBackedUpPhone([{ ...createNamedPhotos(['LIVE.JPG'])[0], ...parts }]);
 
     await runExport(app);
@@ -155,7 +151,7 @@ describe('a later export', () => {
   test('leaves a name with its file when an older photo of that name arrives', async () => {
     const app = await launchBackedUpPhone(createNamedPhotos(['a.jpg']));
     await runExport(app);
-    const bytes = encodeText('older photo');
+    const bytes = strToU8('older photo');
     app.services.mediaLibrary.addAsset({ fileName: 'a.jpg', createdAtMs: createdAtMs - 1, bytes });
     await app.backup.scanLibrary();
     await app.waitUntilIdle();

@@ -1,13 +1,8 @@
 import { MAX_BACKGROUND_JOB_COUNT } from '../../src/domain/backup/backup-run';
-import {
-  createPhone,
-  listAttemptCounts,
-  listBadges,
-  listStoredNames,
-  runBackup,
-} from '../support/backup-fixtures';
-import type { TestApp } from '../support/launch-app';
-import { createPhotoInputs, getRepository, launchBackedUpPhone } from '../support/restore-fixtures';
+import { createPhotoInputs } from '../support/asset-inputs';
+import { listAttemptCounts, runBackup } from '../support/backup-fixtures';
+import { createPhone, launchBackedUpPhone, type TestApp } from '../support/launch-app';
+import { getRepository, listBadges, listStoredNames } from '../support/read-library';
 
 function runTask(app: TestApp): Promise<void> {
   return app.runBackgroundBackup(new AbortController().signal);

@@ -1,20 +1,9 @@
-import {
-  advanceTime,
-  computeSha256,
-  createPhone,
-  createPhotoInput,
-  getBackupState,
-  listBadges,
-  readStoredBytes,
-  runBackup,
-} from '../support/backup-fixtures';
-import type { TestApp } from '../support/launch-app';
-import {
-  createPhotoInputs,
-  getEntry,
-  STORAGE_LAYOUT_CASES,
-  STORAGE_LAYOUTS,
-} from '../support/restore-fixtures';
+import { createPhotoInput, createPhotoInputs } from '../support/asset-inputs';
+import { advanceTime, getBackupState, runBackup } from '../support/backup-fixtures';
+import { computeSha256 } from '../support/compute-sha256';
+import { createPhone, type TestApp } from '../support/launch-app';
+import { getEntry, listBadges, readStoredBytes } from '../support/read-library';
+import { STORAGE_LAYOUT_CASES, STORAGE_LAYOUTS } from '../support/storage-layouts';
 
 test.each(STORAGE_LAYOUT_CASES)(
   'backs up %s files that together exceed the free space',

@@ -1,19 +1,17 @@
 import { CodeHostError } from '../../src/domain/ports/code-host-error';
+import { createPhotoInput, createPhotoInputs } from '../support/asset-inputs';
 import {
   advanceTime,
-  createPhone,
-  createPhotoInput,
   exhaustAttempts,
   getBackupState,
   HOUR_MS,
   listAttemptCounts,
-  listBadges,
   listJobs,
   runBackup,
   SERVER_ERROR,
 } from '../support/backup-fixtures';
-import { relaunchApp, type TestApp } from '../support/launch-app';
-import { createPhotoInputs, getRepository, launchBackedUpPhone } from '../support/restore-fixtures';
+import { createPhone, launchBackedUpPhone, relaunchApp, type TestApp } from '../support/launch-app';
+import { getRepository, listBadges } from '../support/read-library';
 
 const UNREADABLE_ASSET = { copyError: new Error('The file cannot be read') };
 

@@ -1,28 +1,26 @@
 import { listAssetIds, listStoredFiles } from '../../src/domain/cloud-library/manifest-entry';
 import type { AssetUpload } from '../../src/domain/ports/repository-client';
 import type { StorageLimits } from '../../src/domain/storage-limits';
+import { createPhotoInputs } from '../support/asset-inputs';
 import {
   advanceTime,
-  computeSha256,
-  createPhone,
   getBackupState,
   HOUR_MS,
   listAttemptCounts,
-  listBadges,
-  readStoredBytes,
   runBackup,
   SERVER_ERROR,
 } from '../support/backup-fixtures';
-import { createTestApp, relaunchApp, type TestApp } from '../support/launch-app';
+import { computeSha256 } from '../support/compute-sha256';
+import { createPhone, createTestApp, relaunchApp, type TestApp } from '../support/launch-app';
 import { launchKillableApp, type KillableApp } from '../support/launch-killable-app';
-import { readEntries } from '../support/read-library';
 import {
-  createPhotoInputs,
   getEntry,
   getRepository,
-  STORAGE_LAYOUT_CASES,
-  STORAGE_LAYOUTS,
-} from '../support/restore-fixtures';
+  listBadges,
+  readEntries,
+  readStoredBytes,
+} from '../support/read-library';
+import { STORAGE_LAYOUT_CASES, STORAGE_LAYOUTS } from '../support/storage-layouts';
 
 /** A kill before a read or a database commit leaves the state of a kill after the previous step. */
 const DISTINCT_STEPS = /^after|^before (createCommit|createRelease|uploadAsset)/;

@@ -1,14 +1,7 @@
-import {
-  createPhone,
-  getBackupState,
-  listAttemptCounts,
-  listBadges,
-  listStoredNames,
-  runBackup,
-} from '../support/backup-fixtures';
-import { relaunchApp, type TestApp } from '../support/launch-app';
-import { readEntries } from '../support/read-library';
-import { createPhotoInputs, getRepository, launchBackedUpPhone } from '../support/restore-fixtures';
+import { createPhotoInputs } from '../support/asset-inputs';
+import { getBackupState, listAttemptCounts, runBackup } from '../support/backup-fixtures';
+import { createPhone, launchBackedUpPhone, relaunchApp, type TestApp } from '../support/launch-app';
+import { getRepository, listBadges, listStoredNames, readEntries } from '../support/read-library';
 
 async function startHeldTransfer(assetCount: number): Promise<TestApp> {
   const app = await createPhone(createPhotoInputs(assetCount));

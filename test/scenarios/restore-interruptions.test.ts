@@ -1,19 +1,17 @@
+import { strToU8 } from 'fflate';
+
 import { CodeHostError } from '../../src/domain/ports/code-host-error';
 import type { NewAsset } from '../../src/domain/ports/media-library';
 import { createFakeJpeg } from '../fakes/create-fake-jpeg';
+import { createPhotoInputs } from '../support/asset-inputs';
 import {
   createTestApp,
+  launchBackedUpPhone,
   launchSecondDevice,
   relaunchApp,
   type TestApp,
 } from '../support/launch-app';
-import {
-  createPhotoInputs,
-  encodeText,
-  launchBackedUpPhone,
-  listPhoneFileNames,
-  runRestore,
-} from '../support/restore-fixtures';
+import { listPhoneFileNames, runRestore } from '../support/restore-fixtures';
 
 const FILE_NAMES = ['IMG_0.JPG', 'IMG_1.JPG'];
 
@@ -48,7 +46,7 @@ describe('a restore that is killed', () => {
   ]);
 
   test.each(cases)('%s save %i finishes without a duplicate', async (stage, saveIndex) => {
-    const livePhoto = { fileName: 'LIVE.JPG', pairedVideo: encodeText('motion') };
+    const livePhoto = { fileName: 'LIVE.JPG', pairedVideo: strToU8('motion') };
     const oldPhone = await launchBackedUpPhone([...createPhotoInputs(1), livePhoto]);
     const app = await launchSecondDevice(oldPhone);
     await app.backup.stop();

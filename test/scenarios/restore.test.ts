@@ -1,23 +1,20 @@
+import { strToU8 } from 'fflate';
+
 import { createFakeJpeg } from '../fakes/create-fake-jpeg';
-import { launchSecondDevice } from '../support/launch-app';
+import { createPhotoInputs } from '../support/asset-inputs';
+import { launchBackedUpPhone, launchSecondDevice } from '../support/launch-app';
+import { getEntry, getItemId, getRepository } from '../support/read-library';
 import {
   corruptAssetFile,
-  createPhotoInputs,
-  encodeText,
-  getEntry,
-  getItemId,
-  getRepository,
-  launchBackedUpPhone,
   listPhoneFileNames,
   listPhoneFiles,
   runRestore,
-  STORAGE_LAYOUT_CASES,
-  STORAGE_LAYOUTS,
 } from '../support/restore-fixtures';
+import { STORAGE_LAYOUT_CASES, STORAGE_LAYOUTS } from '../support/storage-layouts';
 
 const EDITED_LIVE_PHOTO = {
   fileName: 'LIVE.JPG',
-  pairedVideo: encodeText('motion'),
+  pairedVideo: strToU8('motion'),
   editBytes: createFakeJpeg({ seed: 'edit' }),
 };
 
@@ -199,7 +196,7 @@ describe('a file that the phone has', () => {
   test('is not confused with another file of the same name', async () => {
     const oldPhone = await launchBackedUpPhone(createPhotoInputs(1));
     const app = await launchSecondDevice(oldPhone, { settings: { autoBackup: false } });
-    app.services.mediaLibrary.addAsset({ fileName: 'IMG_0.JPG', bytes: encodeText('other') });
+    app.services.mediaLibrary.addAsset({ fileName: 'IMG_0.JPG', bytes: strToU8('other') });
 
     await runRestore(app);
 
@@ -208,7 +205,7 @@ describe('a file that the phone has', () => {
 
   test('still gets the part that the phone lacks', async () => {
     const oldPhone = await launchBackedUpPhone([
-      { fileName: 'LIVE.JPG', pairedVideo: encodeText('motion') },
+      { fileName: 'LIVE.JPG', pairedVideo: strToU8('motion') },
     ]);
     const app = await launchSecondDevice(oldPhone);
     app.services.mediaLibrary.addAsset({ fileName: 'LIVE.JPG' });

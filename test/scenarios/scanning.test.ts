@@ -1,18 +1,16 @@
 import type { Settings } from '../../src/domain/settings/settings-store';
 import { createFakeJpeg } from '../fakes/create-fake-jpeg';
 import type { FakeAssetInput } from '../fakes/fake-media-library';
+import { createPhotoInputs } from '../support/asset-inputs';
+import { advanceTime, getBackupState, listJobs, runBackup } from '../support/backup-fixtures';
 import {
-  advanceTime,
   createPhone,
-  getBackupState,
-  listBadges,
-  listJobs,
-  listStoredNames,
-  runBackup,
-} from '../support/backup-fixtures';
-import { createTestApp, relaunchApp, type TestApp } from '../support/launch-app';
-import { listFileNames } from '../support/read-library';
-import { createPhotoInputs, getRepository, launchBackedUpPhone } from '../support/restore-fixtures';
+  createTestApp,
+  launchBackedUpPhone,
+  relaunchApp,
+  type TestApp,
+} from '../support/launch-app';
+import { getRepository, listBadges, listFileNames, listStoredNames } from '../support/read-library';
 
 const ALBUM_SCOPE: Partial<Settings> = { scope: 'albums', scopeAlbumIds: ['camera'] };
 const MIXED_ASSETS = [

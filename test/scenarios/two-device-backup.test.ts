@@ -1,32 +1,27 @@
+import { strToU8 } from 'fflate';
+
 import type { FakeAssetInput } from '../fakes/fake-media-library';
+import { createPhotoInput, createPhotoInputs } from '../support/asset-inputs';
+import { getBackupState, listJobs, runBackup } from '../support/backup-fixtures';
 import {
   createPhone,
-  createPhotoInput,
-  getBackupState,
-  listBadges,
-  listJobs,
-  listStoredNames,
-  readStoredBytes,
-  runBackup,
-} from '../support/backup-fixtures';
-import {
   createSecondDeviceServices,
+  launchBackedUpPhone,
   launchSecondDevice,
   type LaunchOptions,
   type TestApp,
 } from '../support/launch-app';
-import { readEntries } from '../support/read-library';
 import {
-  createPhotoInputs,
-  encodeText,
   getEntry,
   getItemId,
   getRepository,
-  launchBackedUpPhone,
-  runRestore,
-  STORAGE_LAYOUT_CASES,
-  STORAGE_LAYOUTS,
-} from '../support/restore-fixtures';
+  listBadges,
+  listStoredNames,
+  readEntries,
+  readStoredBytes,
+} from '../support/read-library';
+import { runRestore } from '../support/restore-fixtures';
+import { STORAGE_LAYOUT_CASES, STORAGE_LAYOUTS } from '../support/storage-layouts';
 
 const PHOTO = createPhotoInput('A.JPG', 20_000);
 const SPACE_SAVER = { settings: { quality: 'saver' } } as const;
@@ -112,9 +107,7 @@ test('adds only the motion to a record that the other device stored without it',
   const first = await launchBackedUpPhone([PHOTO]);
   const entry = getEntry(first, 'A.JPG');
 
-  await runBackup(
-    await createSecondPhone(first, [{ ...PHOTO, pairedVideo: encodeText('motion') }]),
-  );
+  await runBackup(await createSecondPhone(first, [{ ...PHOTO, pairedVideo: strToU8('motion') }]));
 
   expect(getEntry(first, 'A.JPG')).toEqual({
     ...entry,
@@ -152,7 +145,7 @@ describe.each([
 });
 
 test('stores a deleted item again when the user asks for it', async () => {
-  const app = await launchBackedUpPhone([{ ...PHOTO, pairedVideo: encodeText('motion') }]);
+  const app = await launchBackedUpPhone([{ ...PHOTO, pairedVideo: strToU8('motion') }]);
   await removeItem(app, true);
 
   await app.backup.requestUpload(['asset-1']);
@@ -218,7 +211,7 @@ test.each([
 
 test('uploads no reduced copy, edit or paired video that a restore saved', async () => {
   const editBytes = createPhotoInput('edit', 2000).bytes;
-  const livePhoto = { ...PHOTO, editBytes, pairedVideo: encodeText('motion') };
+  const livePhoto = { ...PHOTO, editBytes, pairedVideo: strToU8('motion') };
   const newPhone = await launchSecondDevice(await launchBackedUpPhone([livePhoto], SPACE_SAVER));
   const { headId } = getRepository(newPhone);
 

@@ -1,11 +1,8 @@
 import { CodeHostError } from '../../src/domain/ports/code-host-error';
-import { relaunchApp, type TestApp } from '../support/launch-app';
-import {
-  createPhotoInputs,
-  getEntry,
-  launchBackedUpPhone,
-  runCheck,
-} from '../support/restore-fixtures';
+import { createPhotoInputs } from '../support/asset-inputs';
+import { launchBackedUpPhone, relaunchApp, type TestApp } from '../support/launch-app';
+import { getEntry } from '../support/read-library';
+import { runCheck } from '../support/restore-fixtures';
 
 /** A full check of three photos, one in each batch, that has stopped before the last. */
 async function launchInterruptedCheck(): Promise<TestApp> {

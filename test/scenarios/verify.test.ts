@@ -1,18 +1,24 @@
-import { launchSecondDevice, relaunchApp, type TestApp } from '../support/launch-app';
-import { readEntries, readManifest } from '../support/read-library';
+import { createPhotoInputs } from '../support/asset-inputs';
 import {
-  corruptAssetFile,
-  createPhotoInputs,
+  launchBackedUpPhone,
+  launchSecondDevice,
+  relaunchApp,
+  type TestApp,
+} from '../support/launch-app';
+import {
   getEntry,
   getItemId,
   getRepository,
-  launchBackedUpPhone,
+  readEntries,
+  readManifest,
+} from '../support/read-library';
+import {
+  corruptAssetFile,
   listPhoneFiles,
   runCheck,
   runRestore,
-  STORAGE_LAYOUT_CASES,
-  STORAGE_LAYOUTS,
 } from '../support/restore-fixtures';
+import { STORAGE_LAYOUT_CASES, STORAGE_LAYOUTS } from '../support/storage-layouts';
 
 const FILE_NAME = 'IMG_0.JPG';
 

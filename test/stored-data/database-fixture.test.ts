@@ -1,8 +1,7 @@
 import { createTestServices } from '../fakes/create-test-services';
 import { setUpTemporaryDirectory } from '../fakes/set-up-temporary-directory';
 import { createTestApp, type TestApp } from '../support/launch-app';
-import { listFileNames, listItems, readAlbums } from '../support/read-library';
-import { getEntry } from '../support/restore-fixtures';
+import { getEntry, listFileNames, listItems, readAlbums } from '../support/read-library';
 import { listFixtureVersions } from './fixture-files';
 import { ORIGINAL_QUALITY_ASSETS, QUEUED_ASSETS, SAVER_QUALITY_ASSETS } from './fixture-phone';
 import { loadFixtureServer, openFixtureDatabase } from './load-fixture';

@@ -5,8 +5,8 @@ import { setUpTemporaryDirectory } from '../fakes/set-up-temporary-directory';
 import { createCatalogAsset } from '../simulation/media-catalog';
 import { computeSha256, RepositoryOracle } from '../simulation/repository-oracle';
 import { launchSignedInApp, type TestApp } from '../support/launch-app';
-import { listFileNames } from '../support/read-library';
-import { getRepository, listPhoneFiles, runCheck, runRestore } from '../support/restore-fixtures';
+import { getRepository, listFileNames } from '../support/read-library';
+import { listPhoneFiles, runCheck, runRestore } from '../support/restore-fixtures';
 import { getFixturePaths, listFixtureVersions } from './fixture-files';
 import { loadFixtureServer } from './load-fixture';
 

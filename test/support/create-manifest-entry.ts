@@ -1,12 +1,11 @@
-import { createHash } from 'node:crypto';
-
 import type { ManifestEntry } from '../../src/domain/cloud-library/manifest-entry';
+import { computeSha256 } from './compute-sha256';
 
 /** A valid record whose hash derives from its `fileName`. Its file is in no repository. */
 export function createManifestEntry(
   fields: Partial<ManifestEntry> & Pick<ManifestEntry, 'fileName'>,
 ): ManifestEntry {
-  const hash = createHash('sha256').update(fields.fileName).digest('hex');
+  const hash = computeSha256(fields.fileName);
   return {
     hash,
     storedHash: hash,

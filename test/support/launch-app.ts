@@ -2,6 +2,7 @@ import { createApp, type App } from '../../src/domain/create-app';
 import type { Settings } from '../../src/domain/settings/settings-store';
 import { STORAGE_LIMITS, type StorageLimits } from '../../src/domain/storage-limits';
 import { createTestServices, type TestServices } from '../fakes/create-test-services';
+import type { FakeAssetInput } from '../fakes/fake-media-library';
 
 export interface TestApp extends App {
   services: TestServices;
@@ -72,4 +73,22 @@ export function createSecondDeviceServices({ services }: TestApp): TestServices 
 export function launchSecondDevice(app: TestApp, options: LaunchOptions = {}): Promise<TestApp> {
   const { services = createSecondDeviceServices(app), limits = app.limits } = options;
   return launchSignedInApp({ ...options, services, limits });
+}
+
+/** A signed-in phone with `assets`, whose first backup runs at `start`. */
+export async function createPhone(
+  assets: FakeAssetInput[],
+  options: LaunchOptions = {},
+): Promise<TestApp> {
+  const app = await createSignedInApp(options);
+  for (const asset of assets) app.services.mediaLibrary.addAsset(asset);
+  return app;
+}
+
+/** A phone that has backed up `assets`. */
+export async function launchBackedUpPhone(
+  assets: FakeAssetInput[],
+  options: LaunchOptions = {},
+): Promise<TestApp> {
+  return startApp(await createPhone(assets, options));
 }

@@ -1,14 +1,13 @@
-import { createHash } from 'node:crypto';
-
 import { EMPTY_ALBUMS_FILE, EMPTY_MANIFEST } from '../../src/domain/cloud-library/index-files';
 import type { ManifestEntry } from '../../src/domain/cloud-library/manifest-entry';
 import { createTestServices, type TestServices } from '../fakes/create-test-services';
+import { computeSha256 } from './compute-sha256';
 
 /** The index files of a library with `entries` in `manifest.json`, after `segments`. */
 export function createIndexFiles(entries: unknown[], segments: unknown[][] = []) {
   const segmentFiles = segments.map((records) => {
     const json = JSON.stringify({ version: 1, entries: records });
-    return [`manifest/${createHash('sha256').update(json).digest('hex')}.json`, json] as const;
+    return [`manifest/${computeSha256(json)}.json`, json] as const;
   });
   const manifest = { ...EMPTY_MANIFEST, entries, segments: segmentFiles.map(([path]) => path) };
   return {

@@ -1,6 +1,6 @@
 import { createFakeJpeg } from '../../../test/fakes/create-fake-jpeg';
-import type { TestApp } from '../../../test/support/launch-app';
-import { getEntry, getItemId, launchBackedUpPhone } from '../../../test/support/restore-fixtures';
+import { launchBackedUpPhone, type TestApp } from '../../../test/support/launch-app';
+import { getEntry, getItemId } from '../../../test/support/read-library';
 
 const FILE_NAME = 'IMG_1.JPG';
 

@@ -1,24 +1,28 @@
+import { strToU8 } from 'fflate';
+
 import { createFakeJpeg } from '../../../test/fakes/create-fake-jpeg';
-import { launchSecondDevice, relaunchApp, type TestApp } from '../../../test/support/launch-app';
-import { listItems } from '../../../test/support/read-library';
+import { createPhotoInputs } from '../../../test/support/asset-inputs';
 import {
-  corruptAssetFile,
-  createPhotoInputs,
-  encodeText,
+  launchBackedUpPhone,
+  launchSecondDevice,
+  relaunchApp,
+  type TestApp,
+} from '../../../test/support/launch-app';
+import {
   getCloudItem,
   getEntry,
   getRepository,
-  launchBackedUpPhone,
-  STORAGE_LAYOUT_CASES,
-  STORAGE_LAYOUTS,
-} from '../../../test/support/restore-fixtures';
+  listItems,
+} from '../../../test/support/read-library';
+import { corruptAssetFile } from '../../../test/support/restore-fixtures';
+import { STORAGE_LAYOUT_CASES, STORAGE_LAYOUTS } from '../../../test/support/storage-layouts';
 import { DamagedFileError } from '../failure';
 import type { LibraryItem } from '../library/library-item';
 import { AbortError } from '../ports/abort-error';
 
 const FILE_NAME = 'IMG_0.JPG';
-const VIDEO = { fileName: 'CLIP.MOV', bytes: encodeText('video '.repeat(200)) };
-const LIVE_PHOTO = { fileName: 'LIVE.JPG', pairedVideo: encodeText('motion') };
+const VIDEO = { fileName: 'CLIP.MOV', bytes: strToU8('video '.repeat(200)) };
+const LIVE_PHOTO = { fileName: 'LIVE.JPG', pairedVideo: strToU8('motion') };
 
 async function launchCloudOnlyPhone(
   ...parameters: Parameters<typeof launchBackedUpPhone>
