@@ -1,6 +1,9 @@
 import { listAssetIds, listStoredFiles } from '../../src/domain/cloud-library/manifest-entry';
+import { createApp } from '../../src/domain/create-app';
 import type { AssetUpload } from '../../src/domain/ports/repository-client';
 import type { StorageLimits } from '../../src/domain/storage-limits';
+import { createFakeProcessServices } from '../faults/create-fake-process-services';
+import { isDatabaseCommit, isRequest, KillableProcess } from '../faults/killable-process';
 import { createPhotoInputs } from '../support/asset-inputs';
 import {
   advanceTime,
@@ -12,7 +15,6 @@ import {
 } from '../support/backup-fixtures';
 import { computeSha256 } from '../support/compute-sha256';
 import { createPhone, createTestApp, relaunchApp, type TestApp } from '../support/launch-app';
-import { launchKillableApp, type KillableApp } from '../support/launch-killable-app';
 import {
   getEntry,
   getRepository,
@@ -31,11 +33,35 @@ async function createClosedPhone(count: number, limits?: Partial<StorageLimits>)
   return app;
 }
 
-/** Kills the next launch at the `occurrence`th step that matches `pattern`, counted from 1. */
-function killAtStep(app: TestApp, pattern: RegExp, occurrence = 1): Promise<boolean> {
+/** Launches the app again on the phone of `closedApp`, until it is idle or `process` is killed. */
+async function runInProcess(
+  { services, limits }: TestApp,
+  process: KillableProcess,
+): Promise<void> {
+  const runApp = async (): Promise<void> => {
+    const processServices = createFakeProcessServices(process, services, services.codeHostServer);
+    const app = await createApp(processServices, limits);
+    await app.start();
+    await app.waitUntilIdle();
+    await app.close();
+  };
+  await process.runUntilKilled(runApp());
+  await process.waitForStartedCalls();
+}
+
+/**
+ * Kills the next launch at the `occurrence`th request or database commit whose stage and method
+ * match `pattern`, counted from 1. Returns false when the launch has no such step.
+ */
+async function killAtStep(app: TestApp, pattern: RegExp, occurrence = 1): Promise<boolean> {
   let matchCount = 0;
-  const shouldKill = (step: string): boolean => pattern.test(step) && ++matchCount === occurrence;
-  return launchKillableApp(app, shouldKill).wasKilled;
+  const process = new KillableProcess((point) => {
+    const isStep = isRequest(point) || isDatabaseCommit(point);
+    if (isStep && pattern.test(`${point.stage} ${point.method}`)) matchCount += 1;
+    if (matchCount === occurrence) process.kill();
+  });
+  await runInProcess(app, process);
+  return process.isKilled;
 }
 
 function listAssetNames(app: TestApp): string[] {
@@ -107,11 +133,11 @@ test('counts no attempt for kills during a transfer', async () => {
 
 test('fails only the file that ends the process whenever it is prepared', async () => {
   const closedApp = await createClosedPhone(5);
-  let launch: KillableApp;
-  closedApp.services.mediaLibrary.modifyAsset('asset-3', { onCopy: () => launch.kill() });
+  let process: KillableProcess;
+  closedApp.services.mediaLibrary.modifyAsset('asset-3', { onCopy: () => process.kill() });
   for (let launchCount = 0; launchCount < 10; launchCount++) {
-    launch = launchKillableApp(closedApp);
-    await launch.wasKilled;
+    process = new KillableProcess();
+    await runInProcess(closedApp, process);
     closedApp.services.clock.advanceTime(HOUR_MS / 10);
   }
 
@@ -121,7 +147,7 @@ test('fails only the file that ends the process whenever it is prepared', async 
 });
 
 describe('after an interrupted asset upload', () => {
-  async function leaveIncompleteAsset(): Promise<TestApp> {
+  async function createIncompleteAsset(): Promise<TestApp> {
     const app = await createPhone(createPhotoInputs(1), { limits: STORAGE_LAYOUTS.asset });
     app.services.codeHost.onNextOperation('uploadAsset', 'before', ({ parameters }) => {
       const { releaseId, name } = parameters[0] as AssetUpload;
@@ -133,7 +159,7 @@ describe('after an interrupted asset upload', () => {
   }
 
   test('an incomplete asset is replaced', async () => {
-    const app = await relaunchApp(await leaveIncompleteAsset());
+    const app = await relaunchApp(await createIncompleteAsset());
 
     expect(getRepository(app).releases.listAssets()).toMatchObject([
       { id: getEntry(app, 'IMG_0.JPG').releaseAssetId, isComplete: true },
@@ -141,7 +167,7 @@ describe('after an interrupted asset upload', () => {
   });
 
   test.each([/after uploadAsset/, /before createCommit/])(
-    'a complete asset is adopted, when the kill came %s',
+    'a complete asset is reused, when the kill came %s',
     async (step) => {
       const closedApp = await createClosedPhone(1, STORAGE_LAYOUTS.asset);
       await killAtStep(closedApp, step);
@@ -154,7 +180,7 @@ describe('after an interrupted asset upload', () => {
   );
 
   test("another device's upload of the same file is left alone", async () => {
-    const app = await leaveIncompleteAsset();
+    const app = await createIncompleteAsset();
     const { releases } = getRepository(app);
     const name = listAssetNames(app).join().replace(/-\w+/, '-otherdevice');
     releases.addIncompleteAsset(releases.findRelease('media-2025-03')?.id ?? 0, name);
@@ -176,7 +202,7 @@ describe('after an interrupted asset upload', () => {
 });
 
 describe('an unreferenced asset that an unresolved push names', () => {
-  async function leaveUnresolvedPush(): Promise<TestApp> {
+  async function createUnresolvedPush(): Promise<TestApp> {
     const closedApp = await createClosedPhone(1, STORAGE_LAYOUTS.asset);
     await killAtStep(closedApp, /before createCommit/);
     closedApp.services.mediaLibrary.removeAsset('asset-1');
@@ -184,13 +210,13 @@ describe('an unreferenced asset that an unresolved push names', () => {
   }
 
   test('stays while that push can land', async () => {
-    const app = await leaveUnresolvedPush();
+    const app = await createUnresolvedPush();
 
     expect(listAssetNames(app)).toHaveLength(1);
   });
 
   test('is deleted once the head has moved', async () => {
-    const app = await leaveUnresolvedPush();
+    const app = await createUnresolvedPush();
 
     getRepository(app).writeFile('notes.txt', 'Moves the head');
     await app.cloudLibrary.sync();
