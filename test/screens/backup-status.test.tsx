@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import type { BackupActivity } from '../../src/domain/backup/backup-engine';
+import type { BackupActivity } from '../../src/domain/backup/activity-reporter';
 import type { BackupStatus } from '../../src/domain/backup/backup-status';
 import { createSignedInApp, type TestApp } from '../support/launch-app';
 import { readEntries } from '../support/read-library';

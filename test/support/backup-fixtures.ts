@@ -1,5 +1,5 @@
 import type { UploadJobRow } from '../../src/database/tables/upload-jobs';
-import type { BackupState } from '../../src/domain/backup/backup-engine';
+import type { BackupState } from '../../src/domain/backup/backup-scheduler';
 import { CodeHostError } from '../../src/domain/ports/code-host-error';
 import type { TestApp } from './launch-app';
 

@@ -1,5 +1,5 @@
-import type { CheckKind, CheckReport } from '../../src/domain/restore/backup-verifier';
-import type { RestoreScope } from '../../src/domain/restore/restore-engine';
+import type { RestoreScope } from '../../src/domain/restore/queue/list-scope-items';
+import type { CheckKind, CheckReport } from '../../src/domain/restore/verify/stored-check';
 import type { TestApp } from './launch-app';
 import { getEntry, getRepository } from './read-library';
 

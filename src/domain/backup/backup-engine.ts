@@ -22,8 +22,6 @@ import { estimateBackup, type BackupEstimate } from './scan/estimate-backup';
 import { LibraryScanner } from './scan/library-scanner';
 import { subscribeToTriggers } from './subscribe-to-triggers';
 
-export type { BackupActivity, BackupState, FailedUpload };
-
 /** Scans the phone library and uploads what the repository lacks. */
 export class BackupEngine implements Worker {
   readonly state: StoreApi<BackupState>;

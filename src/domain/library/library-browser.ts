@@ -17,8 +17,6 @@ import type { LiveQuery } from './live-query';
 import { loadAlbumSummaries, type AlbumSummary } from './load-album-summaries';
 import { ITEM_TABLES, loadItems } from './load-items';
 
-export type { AlbumSummary };
-
 interface CollectionSummary {
   itemCount: number;
   cover: LibraryItem | null;

@@ -18,8 +18,6 @@ import {
   type StoredCheck,
 } from './verify/stored-check';
 
-export type { CheckKind, CheckReport, DamagedItem };
-
 export interface VerifyState {
   /** The unfinished check. A full one keeps its position across launches. */
   check: {

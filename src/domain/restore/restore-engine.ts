@@ -14,8 +14,6 @@ import { RestorePass } from './queue/restore-pass';
 import { RestoreQueue, type FailedRestore } from './queue/restore-queue';
 import { TransferTask } from './transfer-task';
 
-export type { FailedRestore, RestoreScope };
-
 /** A shorter sample says more about latency than about the link's rate. */
 const MIN_RATE_SAMPLE_MS = 3000;
 

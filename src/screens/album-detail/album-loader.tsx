@@ -1,7 +1,7 @@
 import Library from 'lucide-react-native/icons/library';
 import type { ReactElement } from 'react';
 
-import type { AlbumSummary } from '../../domain/library/library-browser';
+import type { AlbumSummary } from '../../domain/library/load-album-summaries';
 import { BackHeader } from '../../ui/back-header';
 import { EmptyState } from '../../ui/empty-state';
 import { LoadErrorState } from '../../ui/load-error-state';

@@ -9,7 +9,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
-import type { AlbumSummary } from '../../domain/library/library-browser';
+import type { AlbumSummary } from '../../domain/library/load-album-summaries';
 import { IconButton } from '../../ui/icon-button';
 import { navigateBack } from '../../ui/navigate-back';
 import { ConfirmationSheet } from '../../ui/sheet/confirmation-sheet';

@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import type { Collection } from '../../domain/library/collection';
-import type { AlbumSummary } from '../../domain/library/library-browser';
+import type { AlbumSummary } from '../../domain/library/load-album-summaries';
 import { BackHeader } from '../../ui/back-header';
 import { Banner } from '../../ui/banner';
 import { EmptyState } from '../../ui/empty-state';

@@ -1,4 +1,4 @@
-import type { AlbumSummary } from '../../domain/library/library-browser';
+import type { AlbumSummary } from '../../domain/library/load-album-summaries';
 import { formatMonth } from '../../ui/format/dates';
 import { formatCount } from '../../ui/format/numbers';
 

@@ -2,7 +2,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { AlbumSummary } from '../../domain/library/library-browser';
+import type { AlbumSummary } from '../../domain/library/load-album-summaries';
 import { AppPressable } from '../../ui/app-pressable';
 import { AppText } from '../../ui/app-text';
 import { formatCount } from '../../ui/format/numbers';

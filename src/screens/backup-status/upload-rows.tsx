@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { BackupActivity, FailedUpload } from '../../domain/backup/backup-engine';
+import type { BackupActivity } from '../../domain/backup/activity-reporter';
+import type { FailedUpload } from '../../domain/backup/queue/backup-queries';
 import { PHONE_ID_PREFIX, type LibraryItem } from '../../domain/library/library-item';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { BackupState } from '../../domain/backup/backup-engine';
+import type { BackupState } from '../../domain/backup/backup-scheduler';
 import type { RepositoryProblem } from '../../domain/failure';
 import type { Action } from '../../ui/action';
 import type { StatusActions } from '../../ui/status-card';

@@ -2,8 +2,8 @@ import Images from 'lucide-react-native/icons/images';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 
 import type { Collection } from '../../domain/library/collection';
-import type { AlbumSummary } from '../../domain/library/library-browser';
 import type { LibraryItem } from '../../domain/library/library-item';
+import type { AlbumSummary } from '../../domain/library/load-album-summaries';
 import { EmptyState } from '../../ui/empty-state';
 import { navigateBack } from '../../ui/navigate-back';
 import { useToast } from '../../ui/toast/toast-provider';

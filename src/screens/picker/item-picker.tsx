@@ -1,7 +1,7 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import type { ReactElement } from 'react';
 
-import type { AlbumSummary } from '../../domain/library/library-browser';
+import type { AlbumSummary } from '../../domain/library/load-album-summaries';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { formatNumber } from '../../ui/format/numbers';

@@ -4,11 +4,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import type { RestorePlan, RestoreScope } from '../../domain/restore/restore-engine';
+import type { RestoreScope } from '../../domain/restore/queue/list-scope-items';
+import type { RestorePlan } from '../../domain/restore/restore-engine';
 import { BackHeader } from '../../ui/back-header';
 import { Button } from '../../ui/button';
-import { formatBytes, formatCount } from '../../ui/format/numbers';
 import { FormScreen } from '../../ui/form-screen';
+import { formatBytes, formatCount } from '../../ui/format/numbers';
 import { ListSection } from '../../ui/list/list-section';
 import { ValueRow } from '../../ui/list/rows';
 import { Notice } from '../../ui/notice';

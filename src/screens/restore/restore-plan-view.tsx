@@ -6,7 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import type { RestoreScope } from '../../domain/restore/restore-engine';
+import type { RestoreScope } from '../../domain/restore/queue/list-scope-items';
 import { BackHeader } from '../../ui/back-header';
 import { DelayedSpinner } from '../../ui/delayed-spinner';
 import { EmptyState } from '../../ui/empty-state';

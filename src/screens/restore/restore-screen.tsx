@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import type { RestoreScope } from '../../domain/restore/restore-engine';
+import type { RestoreScope } from '../../domain/restore/queue/list-scope-items';
 import { useApp } from '../shell/use-app';
 import { RestorePlanView } from './restore-plan-view';
 import { RestoreProgressView } from './restore-progress-view';

@@ -6,12 +6,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import type { Clock } from '../../domain/ports/clock';
-import type {
-  CheckKind,
-  CheckReport,
-  DamagedItem,
-  VerifyState,
-} from '../../domain/restore/backup-verifier';
+import type { VerifyState } from '../../domain/restore/backup-verifier';
+import type { DamagedItem } from '../../domain/restore/verify/damaged-items';
+import type { CheckKind, CheckReport } from '../../domain/restore/verify/stored-check';
 import { formatCount, formatNumber } from '../../ui/format/numbers';
 import type { StatusSummary } from '../../ui/status-card';
 import { describeFailure } from '../shell/describe-failure';

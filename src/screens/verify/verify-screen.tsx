@@ -6,7 +6,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import type { CheckKind, CheckReport } from '../../domain/restore/backup-verifier';
+import type { CheckKind, CheckReport } from '../../domain/restore/verify/stored-check';
 import { AppText } from '../../ui/app-text';
 import { BackHeader } from '../../ui/back-header';
 import { DelayedSpinner } from '../../ui/delayed-spinner';
