@@ -6,7 +6,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { findFreePort } from '../loopback-server';
 
 const EXPO_PROJECT_DIRECTORY = path.join(__dirname, '..');
-const EXPORT_DIRECTORY = path.join(EXPO_PROJECT_DIRECTORY, '.expo', 'export');
 const READINESS_POLL_INTERVAL_MS = 200;
 
 const EXPO_ENVIRONMENT = {
@@ -46,16 +45,6 @@ export async function startMetro(): Promise<MetroProcess> {
       await exited;
     },
   };
-}
-
-/** Builds a minified bundle, which loads faster than Metro's but omits React's warnings. */
-export async function exportWebBundle(): Promise<WebBundle> {
-  const child = spawnExpo(['export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY]);
-  await once(child, 'exit');
-  if (child.exitCode !== 0) {
-    throw new Error(`expo export exited with ${child.exitCode ?? child.signalCode}`);
-  }
-  return { exportDirectory: EXPORT_DIRECTORY };
 }
 
 function spawnExpo(commandArguments: string[]): ChildProcess {

@@ -23,7 +23,7 @@ interface DeviceServices extends Omit<Services, 'codeHost'> {
 
 export function createDeviceServices(): DeviceServices {
   const clock = new DeviceClock();
-  const fileStore = new ExpoFileStore(clock);
+  const fileStore = new ExpoFileStore();
   return {
     appLifecycle: new ExpoAppLifecycle(),
     backgroundScheduler: new ExpoBackgroundScheduler(clock),

@@ -1,7 +1,7 @@
 import type { FileStore } from '../../../src/domain/ports/file-store';
 import type { SystemUi } from '../../../src/domain/ports/system-ui';
 
-/** The nearest thing that a browser has to each of the phone's system screens. */
+/** The browser's closest equivalent of each of the phone's system screens. */
 export class BrowserSystemUi implements SystemUi {
   private popup: Window | null = null;
 
@@ -26,7 +26,7 @@ export class BrowserSystemUi implements SystemUi {
     return navigator.clipboard.writeText(text);
   }
 
-  /** Downloads the files. They are read first, because the app deletes them once this resolves. */
+  /** Downloads the files. They are read first, because the next share deletes them. */
   async shareFiles(paths: string[]): Promise<void> {
     for (const path of paths) {
       const response = await fetch(this.fileStore.getUri(path));

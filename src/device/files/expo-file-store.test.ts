@@ -1,5 +1,4 @@
 import { resetVolume, volume } from '../../../test/fakes/expo/fake-expo-file-system';
-import { FakeClock } from '../../../test/fakes/fake-clock';
 import { StorageFullError } from '../../domain/ports/file-store';
 import { ExpoFileStore } from './expo-file-store';
 
@@ -8,7 +7,7 @@ jest.mock('expo-file-system', () =>
 );
 jest.mock('react-native-blob-util', () => ({}));
 
-const fileStore = new ExpoFileStore(new FakeClock());
+const fileStore = new ExpoFileStore();
 
 beforeEach(resetVolume);
 

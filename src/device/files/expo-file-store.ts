@@ -1,6 +1,5 @@
 import { File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
-import type { Clock } from '../../domain/ports/clock';
 import type { DigestAlgorithm } from '../../domain/ports/cryptography';
 import type { ByteRange, FileStore } from '../../domain/ports/file-store';
 import {
@@ -45,8 +44,6 @@ async function createAndWrite(path: string, mode: FileMode, bytes: Uint8Array): 
 }
 
 export class ExpoFileStore implements FileStore {
-  constructor(private readonly clock: Clock) {}
-
   getUri(path: string): string {
     return getCacheFile(path).uri;
   }

@@ -1,7 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { resetVolume, volume } from '../../../test/fakes/expo/fake-expo-file-system';
-import { FakeClock } from '../../../test/fakes/fake-clock';
 import { StorageFullError } from '../../domain/ports/file-store';
 import { ExpoFileStore } from '../files/expo-file-store';
 import { ExpoImageProcessor } from './expo-image-processor';
@@ -20,7 +19,7 @@ const OUTPUT_URI = 'file:///cache/ImageManipulator/1.jpg';
 const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 const OPTIONS = { destinationPath: 'thumbnail', maxLongEdge: 400, quality: 0.7 };
 
-const fileStore = new ExpoFileStore(new FakeClock());
+const fileStore = new ExpoFileStore();
 const processor = new ExpoImageProcessor(fileStore);
 const image = { saveAsync: jest.fn(), release: jest.fn() };
 const context = { renderAsync: jest.fn(), release: jest.fn() };

@@ -48,11 +48,6 @@ export class FakeReleases {
     return release;
   }
 
-  deleteRelease(releaseId: number): void {
-    for (const asset of this.listAssets(releaseId)) this.deleteAsset(asset.id);
-    this.releases.delete(releaseId);
-  }
-
   /** Without `releaseId`, the assets of every release. */
   listAssets(releaseId?: number): FakeAsset[] {
     const assets = [...this.assets.values()];
