@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import { QUALITIES } from '../../src/domain/media/quality';
 import { runBackup } from '../headless/run-backup';
 import {
-  DeviceNameSchema,
-  DirectorySchema,
-  ExistingDirectorySchema,
+  deviceNameSchema,
+  directorySchema,
+  existingDirectorySchema,
   runCommand,
 } from './command-line';
 
@@ -17,13 +17,13 @@ void runCommand({
     'npm run dev:backup -- --source-directory DIRECTORY --data-directory DIRECTORY ' +
     `[--quality ${QUALITIES.join('|')}] [--device-name NAME]`,
   options: {
-    'source-directory': ExistingDirectorySchema,
-    'data-directory': DirectorySchema,
+    'source-directory': existingDirectorySchema,
+    'data-directory': directorySchema,
     quality: v.optional(
       v.picklist(QUALITIES, `must be one of ${QUALITIES.join(', ')}`),
       'original',
     ),
-    'device-name': DeviceNameSchema,
+    'device-name': deviceNameSchema,
   },
   async run(options) {
     const { status, failureMessages, summary } = await runBackup({

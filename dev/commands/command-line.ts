@@ -12,29 +12,29 @@ class UsageError extends Error {
 }
 
 /** npm runs a script in the project's root, and records the caller's directory in `INIT_CWD`. */
-const PathSchema = v.pipe(
+const pathSchema = v.pipe(
   v.string(),
   v.nonEmpty('must not be empty'),
   v.transform((value) => path.resolve(process.env.INIT_CWD ?? '', value)),
 );
 
-export const ExistingDirectorySchema = v.pipe(
-  PathSchema,
+export const existingDirectorySchema = v.pipe(
+  pathSchema,
   v.check(
     (value) => statSync(value, { throwIfNoEntry: false })?.isDirectory() ?? false,
     ({ input }) => `must be an existing directory, but ${input} is not`,
   ),
 );
 
-export const DirectorySchema = v.pipe(
-  PathSchema,
+export const directorySchema = v.pipe(
+  pathSchema,
   v.check(
     (value) => statSync(value, { throwIfNoEntry: false })?.isDirectory() ?? true,
     ({ input }) => `must be a directory, but ${input} is a file`,
   ),
 );
 
-export const DeviceNameSchema = v.optional(
+export const deviceNameSchema = v.optional(
   v.pipe(v.string(), v.nonEmpty('must not be empty')),
   'default',
 );

@@ -1,8 +1,8 @@
 import { runRestore } from '../headless/run-restore';
 import {
-  DeviceNameSchema,
-  DirectorySchema,
-  ExistingDirectorySchema,
+  deviceNameSchema,
+  directorySchema,
+  existingDirectorySchema,
   runCommand,
 } from './command-line';
 
@@ -14,9 +14,9 @@ void runCommand({
     'npm run dev:restore -- --data-directory DIRECTORY --output-directory DIRECTORY ' +
     '[--device-name NAME]',
   options: {
-    'data-directory': ExistingDirectorySchema,
-    'output-directory': DirectorySchema,
-    'device-name': DeviceNameSchema,
+    'data-directory': existingDirectorySchema,
+    'output-directory': directorySchema,
+    'device-name': deviceNameSchema,
   },
   async run(options) {
     const { status, failureMessages, summary } = await runRestore({

@@ -9,12 +9,12 @@ import {
   DOCUMENTATION_SCENE_NAMES,
 } from '../screenshots/compose-documentation-images';
 import { runScenarios } from '../screenshots/run-scenarios';
-import { DirectorySchema, runCommand } from './command-line';
+import { directorySchema, runCommand } from './command-line';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', '..', 'screenshots');
 const SCENE_NAMES = ALL_SCENARIOS.flatMap(({ scenes }) => scenes.map(({ name }) => name));
 
-const FilterSchema = v.pipe(
+const filterSchema = v.pipe(
   v.string(),
   v.check(
     (text) => SCENE_NAMES.some((name) => name.includes(text)),
@@ -25,8 +25,8 @@ const FilterSchema = v.pipe(
 void runCommand({
   usage: 'npm run screenshots -- [--filter TEXT | --documentation-directory docs/images]',
   options: {
-    filter: v.optional(FilterSchema, ''),
-    'documentation-directory': v.optional(DirectorySchema),
+    filter: v.optional(filterSchema, ''),
+    'documentation-directory': v.optional(directorySchema),
   },
   async run({ filter, 'documentation-directory': documentationDirectory }) {
     const sceneNames = documentationDirectory

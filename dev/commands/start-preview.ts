@@ -6,14 +6,14 @@ import { findFreePort } from '../loopback-server';
 import { FRAME_PATH } from '../preview/create-frame-router';
 import { PreviewBackend } from '../preview/preview-backend';
 import { startMetro } from '../preview/web-bundle';
-import { DirectorySchema, ExistingDirectorySchema, runCommand } from './command-line';
+import { directorySchema, existingDirectorySchema, runCommand } from './command-line';
 
 const DEFAULT_DATA_DIRECTORY = path.join(__dirname, '..', '..', '.dev-data');
 const DEFAULT_PORT = 8081;
 const MAX_PORT = 65_535;
 const PORT_MESSAGE = `must be an integer from 0 to ${MAX_PORT}`;
 
-const PortSchema = v.pipe(
+const portSchema = v.pipe(
   v.string(),
   v.digits(PORT_MESSAGE),
   v.transform(Number),
@@ -23,9 +23,9 @@ const PortSchema = v.pipe(
 void runCommand({
   usage: 'npm run dev -- [--source-directory DIRECTORY] [--data-directory DIRECTORY] [--port PORT]',
   options: {
-    'source-directory': v.optional(ExistingDirectorySchema),
-    'data-directory': v.optional(DirectorySchema, DEFAULT_DATA_DIRECTORY),
-    port: v.optional(PortSchema),
+    'source-directory': v.optional(existingDirectorySchema),
+    'data-directory': v.optional(directorySchema, DEFAULT_DATA_DIRECTORY),
+    port: v.optional(portSchema),
   },
   async run({ 'source-directory': sourceDirectory, 'data-directory': dataDirectory, port }) {
     // An explicit exit runs the handler that ends Metro. All other state is already on disk.

@@ -5,7 +5,7 @@ import type { SimulatedPhone } from '../phone/simulated-phone';
 
 export const FRAME_PATH = '/phone';
 
-const ControlsSchema = v.object({
+const controlsSchema = v.object({
   connectionType: v.picklist(['wifi', 'cellular', 'offline']),
   permission: v.picklist(['granted', 'limited', 'denied', 'undetermined']),
   uplink: v.picklist(['unlimited', 'slow']),
@@ -24,10 +24,10 @@ export function createFrameRouter(phone: SimulatedPhone): express.Router {
         connectionType: await networkMonitor.getConnectionType(),
         permission: await mediaLibrary.getPermission(),
         uplink: server.traffic.uplink.bytesPerSecond === Infinity ? 'unlimited' : 'slow',
-      } satisfies v.InferOutput<typeof ControlsSchema>);
+      } satisfies v.InferOutput<typeof controlsSchema>);
     })
     .put(`${FRAME_PATH}/controls`, express.json(), (request, response) => {
-      const { connectionType, permission, uplink } = v.parse(ControlsSchema, request.body);
+      const { connectionType, permission, uplink } = v.parse(controlsSchema, request.body);
       networkMonitor.setConnectionType(connectionType);
       mediaLibrary.setPermission(permission);
       server.traffic.uplink.bytesPerSecond = uplink === 'slow' ? SLOW_BYTES_PER_SECOND : Infinity;

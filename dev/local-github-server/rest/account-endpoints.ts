@@ -6,7 +6,7 @@ import { createRepositoryEndpoint } from './create-repository-endpoint';
 import { describeProfile, describeRepository } from './describe-account';
 import type { RestCall, RestEndpoint } from './rest-gateway';
 
-const NewRepositorySchema = v.object({
+const newRepositorySchema = v.object({
   name: v.pipe(v.string(), v.nonEmpty(), v.maxLength(100)),
   description: v.optional(v.string()),
   private: v.optional(v.boolean(), false),
@@ -26,7 +26,7 @@ export const ACCOUNT_ENDPOINTS: RestEndpoint[] = [
 ];
 
 async function createRepository({ context, request, user }: RestCall): Promise<Reply> {
-  const body = await readJsonBody(request, NewRepositorySchema);
+  const body = await readJsonBody(request, newRepositorySchema);
   const name = body.name.replace(/[^\w.-]+/g, '-');
   if (context.repositories.findByName(user.login, name)) {
     const message = 'name already exists on this account';

@@ -11,7 +11,7 @@ import { getRepositoryUrls } from './describe-account';
 import { describeGitCommit } from './git-data-endpoints';
 import type { RestEndpoint } from './rest-gateway';
 
-const FileWriteSchema = v.object({
+const fileWriteSchema = v.object({
   message: v.string(),
   content: v.string(),
   sha: v.optional(v.string()),
@@ -83,7 +83,7 @@ async function getFile(call: RepositoryCall, commitId: string, file: TreeEntry):
 async function writeFile(call: RepositoryCall): Promise<Reply> {
   const { context, request, repository, git } = call;
   if (repository.isOverQuota) throw createRestError(403, 'Repository is above its size quota.');
-  const body = await readJsonBody(request, FileWriteSchema);
+  const body = await readJsonBody(request, fileWriteSchema);
   const content = Buffer.from(body.content, 'base64');
   if (content.length > context.limits.maxContentWriteByteCount) {
     throw createRestError(422, 'Sorry, the file is too large to be processed.');

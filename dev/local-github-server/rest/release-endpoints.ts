@@ -14,7 +14,7 @@ import { createRepositoryEndpoint, type RepositoryCall } from './create-reposito
 import { describeAsset, describeRelease } from './describe-release';
 import type { RestEndpoint } from './rest-gateway';
 
-const NewReleaseSchema = v.object({
+const newReleaseSchema = v.object({
   tag_name: v.pipe(v.string(), v.regex(/^\w+([./-]\w+)*$/)),
   name: v.optional(v.string()),
   body: v.optional(v.string()),
@@ -40,7 +40,7 @@ function listReleases(call: RepositoryCall): Reply {
 
 async function createRelease(call: RepositoryCall): Promise<Reply> {
   const { context, request, repository, git } = call;
-  const body = await readJsonBody(request, NewReleaseSchema);
+  const body = await readJsonBody(request, newReleaseSchema);
   const headId = await git.getHeadId();
   if (!headId) {
     const message = 'Repository is empty.';
