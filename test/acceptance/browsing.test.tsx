@@ -4,10 +4,8 @@ import { formatDay } from '../../src/ui/format/dates';
 import {
   BEACH,
   chooseAlbumOption,
-  confirmSheet,
   createAlbum,
   createBackedUpPhone,
-  createSecondPhone,
   findTile,
   FOREST,
   getCloudIds,
@@ -16,16 +14,19 @@ import {
   listShownPhotos,
   listThumbnailUris,
   PHOTOS,
-  pressAndSettle,
   pullToRefresh,
   renderDemo,
-  renderSettled,
   selectFirstTile,
   selectPhotos,
-  waitUntilCommitted,
 } from '../screens/grid-fixtures';
-import { pressControl, waitUntilSettled } from '../screens/render-with-services';
-import { createTestApp, type TestApp } from '../support/launch-app';
+import {
+  confirmSheet,
+  pressAndSettle,
+  pressControl,
+  renderSettled,
+  waitUntilSettled,
+} from '../screens/render-with-services';
+import { createSecondPhone, createTestApp, type TestApp } from '../support/launch-app';
 import { readAlbums, readEntries } from '../support/read-library';
 
 function getAlbumUrl(app: TestApp): string {
@@ -71,7 +72,7 @@ describe('add from phone', () => {
 
   async function finishUpload(app: TestApp): Promise<void> {
     await waitUntilSettled(app, () => app.services.networkMonitor.setConnectionType('wifi'));
-    await waitUntilSettled(app, () => waitUntilCommitted(app));
+    await waitUntilSettled(app);
   }
 
   test('keeps the photo out of the album until it is uploaded', async () => {
@@ -121,7 +122,7 @@ describe('album edits on a second device', () => {
     await selectPhotos(HARBOUR);
     await pressControl('Remove');
     await confirmSheet(firstDevice, 'Remove');
-    await waitUntilSettled(firstDevice, () => waitUntilCommitted(firstDevice));
+    await waitUntilSettled(firstDevice);
     await screen.unmount();
 
     await renderSettled(secondDevice, getAlbumUrl(secondDevice));

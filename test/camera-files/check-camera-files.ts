@@ -1,6 +1,3 @@
-// Backs up and restores a directory of real camera files, and compares the results with its
-// `expected.json`. Usage: tsx test/camera-files/check-camera-files.ts DIRECTORY
-
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
@@ -8,9 +5,13 @@ import { tmpdir } from 'node:os';
 import { join, parse, resolve } from 'node:path';
 
 import { QUALITIES, type Quality } from '../../src/domain/media/quality';
-import { checkStoredFile, computeSha256 } from './check-stored-file';
+import { computeSha256 } from '../support/compute-sha256';
+import { checkStoredFile } from './check-stored-file';
 import { readCameraFiles } from './read-camera-files';
 import { readStoredFiles } from './read-stored-files';
+
+// Backs up and restores a directory of real camera files, and compares the results with its
+// `expected.json`. Usage: tsx test/camera-files/check-camera-files.ts DIRECTORY
 
 const RESTORED_QUALITIES: Quality[] = ['original', 'saver'];
 /** Differs from the zone of every file, so that a time read in the wrong zone is detected. */

@@ -1,18 +1,14 @@
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
 
 import ExifReader from 'exifreader';
 import sharp from 'sharp';
 
 import { JPEG_PRESETS, type Quality } from '../../src/domain/media/quality';
+import { computeSha256 } from '../support/compute-sha256';
 import type { CameraFile } from './read-camera-files';
 import type { Entry, StoredFile } from './read-stored-files';
 
 const DURATION_TOLERANCE_SEC = 0.01;
-
-export function computeSha256(bytes: Uint8Array): string {
-  return createHash('sha256').update(bytes).digest('hex');
-}
 
 function getLongEdge(file: CameraFile): number {
   return Math.max(file.displayed_width, file.displayed_height);

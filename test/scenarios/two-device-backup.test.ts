@@ -1,14 +1,12 @@
 import { strToU8 } from 'fflate';
 
-import type { FakeAssetInput } from '../fakes/fake-media-library';
 import { createPhotoInput, createPhotoInputs } from '../support/asset-inputs';
 import { getBackupState, listJobs, runBackup } from '../support/backup-fixtures';
 import {
   createPhone,
-  createSecondDeviceServices,
+  createSecondPhone,
   launchBackedUpPhone,
   launchSecondDevice,
-  type LaunchOptions,
   type TestApp,
 } from '../support/launch-app';
 import {
@@ -25,15 +23,6 @@ import { STORAGE_LAYOUT_CASES, STORAGE_LAYOUTS } from '../support/storage-layout
 
 const PHOTO = createPhotoInput('A.JPG', 20_000);
 const SPACE_SAVER = { settings: { quality: 'saver' } } as const;
-
-function createSecondPhone(
-  app: TestApp,
-  assets: FakeAssetInput[],
-  options: LaunchOptions = {},
-): Promise<TestApp> {
-  const services = createSecondDeviceServices(app);
-  return createPhone(assets, { ...options, services, limits: app.limits });
-}
 
 /** `second` finishes its backup while the first push of `first` is on its way. */
 async function raceBackups(first: TestApp, second: TestApp): Promise<void> {

@@ -2,15 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SAMPLE_ALBUMS } from '../../src/demo/sample-items';
 import { formatMonth } from '../../src/ui/format/dates';
-import type { TestApp } from '../support/launch-app';
+import { createPhone, type TestApp } from '../support/launch-app';
 import { readAlbums } from '../support/read-library';
 import {
   BEACH,
   chooseAlbumOption,
-  confirmSheet,
   createAlbum,
   createBackedUpPhone,
-  createPhone,
   findTile,
   FOREST,
   getCloudIds,
@@ -18,14 +16,19 @@ import {
   HARBOUR,
   listShownPhotos,
   PHOTOS,
-  pressAndSettle,
   renderDemo,
-  renderSettled,
   selectPhotos,
-  waitUntilLoaded,
   type Photo,
 } from './grid-fixtures';
-import { pressControl, renderWithServices, waitUntilSettled } from './render-with-services';
+import {
+  confirmSheet,
+  pressAndSettle,
+  pressControl,
+  renderSettled,
+  renderWithServices,
+  waitUntilLoaded,
+  waitUntilSettled,
+} from './render-with-services';
 
 /** Opens the album "Zürich" on a phone that has backed up `PHOTOS`. */
 async function renderAlbum(members: Photo[]): Promise<TestApp> {

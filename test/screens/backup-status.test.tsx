@@ -2,11 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { BackupActivity } from '../../src/domain/backup/activity-reporter';
 import type { BackupStatus } from '../../src/domain/backup/backup-status';
+import { HOUR_MS } from '../support/backup-fixtures';
 import { createSignedInApp, type TestApp } from '../support/launch-app';
 import { readEntries } from '../support/read-library';
 import { pressControl, renderWithServices, waitUntilSettled } from './render-with-services';
-
-const ONE_HOUR_MS = 3_600_000;
 
 let app: TestApp;
 
@@ -28,7 +27,7 @@ async function setStatus(status: BackupStatus): Promise<void> {
 /** Lets every retry delay pass, until the unreadable assets have used all their attempts. */
 async function exhaustAttempts(): Promise<void> {
   for (let attempt = 0; attempt < 5; attempt += 1) {
-    await waitUntilSettled(app, () => app.services.clock.advanceTime(ONE_HOUR_MS));
+    await waitUntilSettled(app, () => app.services.clock.advanceTime(HOUR_MS));
   }
 }
 

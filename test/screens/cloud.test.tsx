@@ -1,14 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { CodeHostError } from '../../src/domain/ports/code-host-error';
-import type { TestApp } from '../support/launch-app';
+import { SERVER_ERROR } from '../support/backup-fixtures';
+import { createPhone, createSecondPhone, type TestApp } from '../support/launch-app';
 import { readEntries } from '../support/read-library';
 import {
   BEACH,
   createBackedUpPhone,
-  createPhone,
   createPhoto,
-  createSecondPhone,
   findTile,
   FOREST,
   getTiles,
@@ -16,14 +15,16 @@ import {
   listShownPhotos,
   listThumbnailUris,
   PHOTOS,
-  pressAndSettle,
   pullToRefresh,
-  renderSettled,
   selectPhotos,
 } from './grid-fixtures';
-import { pressControl, renderWithServices, waitUntilSettled } from './render-with-services';
-
-const SERVER_ERROR = new CodeHostError('server', 'The server answered 502');
+import {
+  pressAndSettle,
+  pressControl,
+  renderSettled,
+  renderWithServices,
+  waitUntilSettled,
+} from './render-with-services';
 
 /** A phone whose cloud has `photos` and whose own library is empty. */
 async function createNewPhone(photos = PHOTOS): Promise<TestApp> {
@@ -132,7 +133,10 @@ describe('thumbnails', () => {
 
 describe('without items', () => {
   test('starts a backup from the empty state', async () => {
-    const app = await renderSettled(await createPhone([BEACH], { autoBackup: false }), '/cloud');
+    const app = await renderSettled(
+      await createPhone([BEACH], { settings: { autoBackup: false } }),
+      '/cloud',
+    );
     await screen.findByText('Nothing backed up yet');
 
     await pressAndSettle(app, 'Back up now');

@@ -1,18 +1,11 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ItemId } from '../../src/domain/library/library-item';
 import { formatDateTime } from '../../src/ui/format/dates';
-import { createTestServices } from '../fakes/create-test-services';
 import type { FakeAssetInput } from '../fakes/fake-media-library';
-import {
-  createSecondDeviceServices,
-  createSignedInApp,
-  createTestApp,
-  type LaunchOptions,
-  type TestApp,
-} from '../support/launch-app';
+import { createTestApp, launchBackedUpPhone, type TestApp } from '../support/launch-app';
 import { listItems } from '../support/read-library';
-import { pressControl, renderWithServices, waitUntilSettled } from './render-with-services';
+import { pressControl, renderWithServices, waitUntilLoaded } from './render-with-services';
 
 type Element = ReturnType<typeof screen.getByRole>;
 
@@ -31,43 +24,18 @@ export const HARBOUR = createPhoto('harbour.jpg', '2026-06-14T09:00');
 export const FOREST = createPhoto('forest.jpg', '2024-05-03T10:12');
 export const PHOTOS = [BEACH, HARBOUR, FOREST];
 
-const LOADING_STEP_COUNT = 4;
 const TILE_NAME = /^(Photo|Live Photo|Video), /;
-
-/** A signed-in phone that has `photos`. It is not started, so nothing is backed up yet. */
-export async function createPhone(
-  photos: Photo[],
-  settings?: LaunchOptions['settings'],
-): Promise<TestApp> {
-  const services = createTestServices();
-  for (const photo of photos) services.mediaLibrary.addAsset(photo);
-  return createSignedInApp({ services, settings });
-}
 
 /** A phone that has backed up `photos` and saved the edits of `edit`. It is not started. */
 export async function createBackedUpPhone(
   photos: Photo[],
   edit?: (app: TestApp) => Promise<unknown>,
 ): Promise<TestApp> {
-  const app = await createPhone(photos);
-  await app.start();
-  await app.waitUntilIdle();
+  const app = await launchBackedUpPhone(photos);
   await edit?.(app);
-  await waitUntilCommitted(app);
+  await app.waitUntilIdle();
   await app.close();
   return createTestApp({ services: app.services });
-}
-
-/** Another phone of the same account, with no photos of its own. It is not started. */
-export function createSecondPhone(app: TestApp): Promise<TestApp> {
-  return createSignedInApp({ services: createSecondDeviceServices(app) });
-}
-
-/** Edits are written after a short delay, so that a run of them makes one commit. */
-export async function waitUntilCommitted(app: TestApp): Promise<void> {
-  await app.waitUntilIdle();
-  app.services.clock.advanceTime(10_000);
-  await app.waitUntilIdle();
 }
 
 export async function getCloudIds(app: TestApp, photos: Photo[]): Promise<ItemId[]> {
@@ -85,17 +53,6 @@ export async function createAlbum(
   const albumId = await app.editor.createAlbum(name);
   await app.editor.addToAlbum(albumId, await getCloudIds(app, photos));
   return albumId;
-}
-
-/** A grid loads in steps, each after a render: the day counts, the items, the thumbnails. */
-export async function waitUntilLoaded(app: TestApp): Promise<void> {
-  for (let step = 0; step < LOADING_STEP_COUNT; step += 1) await waitUntilSettled(app);
-}
-
-export async function renderSettled(app: TestApp, url = '/'): Promise<TestApp> {
-  await renderWithServices(app, url);
-  await waitUntilLoaded(app);
-  return app;
 }
 
 export async function renderDemo(): Promise<TestApp> {
@@ -132,12 +89,6 @@ export async function selectPhotos(firstPhoto: Photo, ...otherPhotos: Photo[]): 
   for (const photo of otherPhotos) await fireEvent.press(await findTile(photo));
 }
 
-/** Presses the control, then waits until the screens show the result. */
-export async function pressAndSettle(app: TestApp, name: string | RegExp): Promise<void> {
-  await pressControl(name);
-  await waitUntilLoaded(app);
-}
-
 export async function pullToRefresh(app: TestApp, testId = 'media-grid'): Promise<void> {
   await act(() => screen.getByTestId(testId).props.refreshControl.props.onRefresh());
   await waitUntilLoaded(app);
@@ -146,12 +97,6 @@ export async function pullToRefresh(app: TestApp, testId = 'media-grid'): Promis
 export async function selectFirstTile(): Promise<void> {
   const [tile] = await screen.findAllByRole('button', { name: TILE_NAME });
   await fireEvent(tile as Element, 'longPress');
-}
-
-/** Presses a button of the open sheet, which can have the name of the button that opened it. */
-export async function confirmSheet(app: TestApp, name: string): Promise<void> {
-  await fireEvent.press(within(await screen.findByTestId('sheet')).getByRole('button', { name }));
-  await waitUntilLoaded(app);
 }
 
 export async function chooseAlbumOption(name: string): Promise<void> {

@@ -4,22 +4,24 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 
 import { reportViewedItem } from '../../src/screens/media-grid/viewer-link';
 import { formatMonth } from '../../src/ui/format/dates';
-import type { TestApp } from '../support/launch-app';
+import { createPhone, type TestApp } from '../support/launch-app';
 import {
   BEACH,
-  createPhone,
   findTile,
   FOREST,
   getTiles,
   HARBOUR,
   listShownPhotos,
   PHOTOS,
-  renderSettled,
   selectPhotos,
-  waitUntilLoaded,
   type Photo,
 } from './grid-fixtures';
-import { pressControl, waitUntilSettled } from './render-with-services';
+import {
+  pressControl,
+  renderSettled,
+  waitUntilLoaded,
+  waitUntilSettled,
+} from './render-with-services';
 
 const DAY_MS = 86_400_000;
 const VIEWPORT = { width: 390, height: 700 };
@@ -41,7 +43,7 @@ function createPhotos(dayCount: number, photosPerDay: number): Photo[] {
 }
 
 async function renderGrid(photos: Photo[]): Promise<TestApp> {
-  const app = await renderSettled(await createPhone(photos, { autoBackup: false }));
+  const app = await renderSettled(await createPhone(photos, { settings: { autoBackup: false } }));
   await findTile(photos[0] as Photo);
   return app;
 }
@@ -205,7 +207,7 @@ describe('pinch', () => {
   });
 
   test('sizes the tiles for the saved number of columns', async () => {
-    await renderSettled(await createPhone(PHOTOS, { gridColumnOffset: 1 }));
+    await renderSettled(await createPhone(PHOTOS, { settings: { gridColumnOffset: 1 } }));
 
     expect(await findTile(BEACH)).toHaveStyle({ width: 96, height: 96 });
   });

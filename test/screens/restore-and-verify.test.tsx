@@ -10,7 +10,12 @@ import {
   type TestApp,
 } from '../support/launch-app';
 import { readEntries } from '../support/read-library';
-import { pressControl, renderWithServices, waitUntilSettled } from './render-with-services';
+import {
+  pressAndSettle,
+  pressControl,
+  renderSettled,
+  waitUntilSettled,
+} from './render-with-services';
 
 let oldPhone: TestApp;
 let newPhone: TestApp;
@@ -24,16 +29,6 @@ beforeEach(async () => {
   newPhone = await createSignedInApp({ services: createSecondDeviceServices(oldPhone) });
 });
 
-async function renderScreen(app: TestApp, url: string): Promise<void> {
-  await renderWithServices(app, url);
-  await waitUntilSettled(app);
-}
-
-async function pressAndSettle(app: TestApp, name: string | RegExp): Promise<void> {
-  await pressControl(name);
-  await waitUntilSettled(app);
-}
-
 function getFirstStoredPath(): string {
   return (
     readEntries(oldPhone.services.codeHostServer).find(
@@ -46,7 +41,7 @@ describe('Restore', () => {
   test('shows the size and the free space before it starts', async () => {
     newPhone.services.fileStore.capacityByteCount = 5e9;
 
-    await renderScreen(newPhone, '/restore');
+    await renderSettled(newPhone, '/restore');
 
     expect(await screen.findByText('3 KB')).toBeOnTheScreen();
     expect(screen.getByText('5 GB')).toBeOnTheScreen();
@@ -55,13 +50,13 @@ describe('Restore', () => {
   test('warns when the items exceed the free space', async () => {
     newPhone.services.fileStore.capacityByteCount = 2_000;
 
-    await renderScreen(newPhone, '/restore');
+    await renderSettled(newPhone, '/restore');
 
     expect(await screen.findByText(/^Not everything will fit/)).toBeOnTheScreen();
   });
 
   test('saves every item to the phone', async () => {
-    await renderScreen(newPhone, '/restore');
+    await renderSettled(newPhone, '/restore');
 
     await pressAndSettle(newPhone, 'Restore 3 items');
 
@@ -74,25 +69,25 @@ describe('Restore', () => {
     await oldPhone.editor.addToAlbum(albumId, ['phone:asset-1']);
     await oldPhone.waitUntilIdle();
 
-    await renderScreen(newPhone, `/restore?albumId=${albumId}`);
+    await renderSettled(newPhone, `/restore?albumId=${albumId}`);
 
     expect(await screen.findByRole('button', { name: 'Restore 1 item' })).toBeOnTheScreen();
   });
 
   test('has nothing to restore on the phone that made the backup', async () => {
-    await renderScreen(oldPhone, '/restore');
+    await renderSettled(oldPhone, '/restore');
 
     expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
   });
 
   test('explains an empty library', async () => {
-    await renderScreen(await createSignedInApp(), '/restore');
+    await renderSettled(await createSignedInApp(), '/restore');
 
     expect(await screen.findByText('Nothing backed up yet')).toBeOnTheScreen();
   });
 
   test('reports an index that cannot be loaded', async () => {
-    await renderScreen(newPhone, '/restore');
+    await renderSettled(newPhone, '/restore');
 
     await act(() =>
       newPhone.cloudLibrary.state.setState({ hasIndex: false, failure: { kind: 'unreachable' } }),
@@ -105,7 +100,7 @@ describe('Restore', () => {
     ['offline', "You're offline"],
     ['cellular', 'Waiting for Wi-Fi'],
   ] as const)('waits while the connection is %s', async (connectionType, expectedTitle) => {
-    await renderScreen(newPhone, '/restore');
+    await renderSettled(newPhone, '/restore');
     await waitUntilSettled(newPhone, () =>
       newPhone.services.networkMonitor.setConnectionType(connectionType),
     );
@@ -117,7 +112,7 @@ describe('Restore', () => {
 
   test('asks for photo access when it is denied', async () => {
     newPhone.services.mediaLibrary.setPermission('denied');
-    await renderScreen(newPhone, '/restore');
+    await renderSettled(newPhone, '/restore');
 
     await pressAndSettle(newPhone, 'Restore 3 items');
 
@@ -127,7 +122,7 @@ describe('Restore', () => {
   test('names a file that is missing from the backup', async () => {
     const repository = oldPhone.services.codeHostServer.getRepository();
     const [entry] = readEntries(oldPhone.services.codeHostServer);
-    await renderScreen(newPhone, '/restore');
+    await renderSettled(newPhone, '/restore');
     repository.blobs.delete(entry.blobId ?? '');
 
     await pressAndSettle(newPhone, 'Restore 3 items');
@@ -138,7 +133,7 @@ describe('Restore', () => {
   });
 
   test('offers "Try again" after a server failure', async () => {
-    await renderScreen(newPhone, '/restore');
+    await renderSettled(newPhone, '/restore');
     newPhone.services.codeHost.failOperations('*', new CodeHostError('server', 'Status 500'));
 
     await pressAndSettle(newPhone, 'Restore 3 items');
@@ -150,14 +145,14 @@ describe('Restore', () => {
   test('reports a plan that cannot be made', async () => {
     jest.spyOn(newPhone.restore, 'planRestore').mockRejectedValue(new Error('Disk failure'));
 
-    await renderScreen(newPhone, '/restore');
+    await renderSettled(newPhone, '/restore');
 
     expect(await screen.findByText("Couldn't prepare the restore")).toBeOnTheScreen();
   });
 
   describe('in progress', () => {
     beforeEach(async () => {
-      await renderScreen(newPhone, '/restore');
+      await renderSettled(newPhone, '/restore');
       await waitUntilSettled(newPhone, () =>
         newPhone.services.networkMonitor.setConnectionType('cellular'),
       );
@@ -187,13 +182,13 @@ describe('Restore', () => {
 
 describe('Verify', () => {
   test('says that no check has run', async () => {
-    await renderScreen(oldPhone, '/verify');
+    await renderSettled(oldPhone, '/verify');
 
     expect(await screen.findByText('Not checked yet')).toBeOnTheScreen();
   });
 
   test('explains an empty library', async () => {
-    await renderScreen(await createSignedInApp(), '/verify');
+    await renderSettled(await createSignedInApp(), '/verify');
 
     expect(await screen.findByText('Nothing to check yet')).toBeOnTheScreen();
   });
@@ -202,7 +197,7 @@ describe('Verify', () => {
     [/^Quick check/, '3 items checked. Every file is on GitHub.'],
     [/^Full check/, '3 items downloaded and compared, byte for byte.'],
   ])('reports an intact backup after %s', async (name, expectedMessage) => {
-    await renderScreen(oldPhone, '/verify');
+    await renderSettled(oldPhone, '/verify');
 
     await pressAndSettle(oldPhone, name);
 
@@ -211,7 +206,7 @@ describe('Verify', () => {
 
   test('reports a repair from the phone that has the file', async () => {
     oldPhone.services.codeHostServer.getRepository().deleteFile(getFirstStoredPath());
-    await renderScreen(oldPhone, '/verify');
+    await renderSettled(oldPhone, '/verify');
 
     await pressAndSettle(oldPhone, /^Quick check/);
 
@@ -220,7 +215,7 @@ describe('Verify', () => {
 
   test('names a missing file that the phone cannot replace', async () => {
     oldPhone.services.codeHostServer.getRepository().deleteFile(getFirstStoredPath());
-    await renderScreen(newPhone, '/verify');
+    await renderSettled(newPhone, '/verify');
 
     await pressAndSettle(newPhone, /^Quick check/);
 
@@ -230,7 +225,7 @@ describe('Verify', () => {
 
   test('reports a recovered index', async () => {
     oldPhone.services.codeHostServer.getRepository().deleteFile('manifest.json');
-    await renderScreen(oldPhone, '/verify');
+    await renderSettled(oldPhone, '/verify');
 
     await pressAndSettle(oldPhone, /^Quick check/);
 
@@ -244,7 +239,7 @@ describe('Verify', () => {
     'holds a full check while the connection is %s',
     async (connectionType, expectedTitle) => {
       newPhone.services.networkMonitor.setConnectionType(connectionType);
-      await renderScreen(newPhone, '/verify');
+      await renderSettled(newPhone, '/verify');
 
       await pressAndSettle(newPhone, /^Full check/);
 
@@ -253,7 +248,7 @@ describe('Verify', () => {
   );
 
   test('offers "Try again" after a server failure', async () => {
-    await renderScreen(oldPhone, '/verify');
+    await renderSettled(oldPhone, '/verify');
     oldPhone.services.codeHost.failOperations('*', new CodeHostError('server', 'Status 500'));
 
     await pressAndSettle(oldPhone, /^Quick check/);
@@ -272,7 +267,7 @@ describe('Verify', () => {
       checkedItemCount: 1,
       totalItemCount: 3,
     } as const;
-    await renderScreen(oldPhone, '/verify');
+    await renderSettled(oldPhone, '/verify');
 
     await act(() => oldPhone.verifier.state.setState({ check }));
 

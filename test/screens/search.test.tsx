@@ -1,26 +1,26 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { formatMonth } from '../../src/ui/format/dates';
-import type { TestApp } from '../support/launch-app';
+import { createPhone, createSecondPhone, type TestApp } from '../support/launch-app';
 import {
   BEACH,
   createAlbum,
   createBackedUpPhone,
-  createPhone,
   createPhoto,
-  createSecondPhone,
   FOREST,
   getCloudIds,
   getTiles,
   HARBOUR,
   listShownPhotos,
   PHOTOS,
-  pressAndSettle,
   renderDemo,
+} from './grid-fixtures';
+import {
+  pressAndSettle,
+  pressControl,
   renderSettled,
   waitUntilLoaded,
-} from './grid-fixtures';
-import { pressControl } from './render-with-services';
+} from './render-with-services';
 
 const VIDEO = createPhoto('surf.mov', '2025-05-03T15:00');
 const LIVE_PHOTO = createPhoto('fountain.jpg', '2019-08-20T11:00', {

@@ -1,10 +1,15 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SAMPLE_CREDITS } from '../../src/demo/sample-credits';
 import { DARK_COLORS } from '../../src/ui/theme/colors';
 import { createSignedInApp, createTestApp, type TestApp } from '../support/launch-app';
 import { readEntries } from '../support/read-library';
-import { pressControl, renderWithServices, waitUntilSettled } from './render-with-services';
+import {
+  confirmSheet,
+  pressControl,
+  renderWithServices,
+  waitUntilSettled,
+} from './render-with-services';
 
 let app: TestApp;
 
@@ -90,13 +95,6 @@ describe('signed in', () => {
   });
 
   describe('sign-out', () => {
-    async function pressInSheet(name: string): Promise<void> {
-      await fireEvent.press(
-        within(await screen.findByTestId('sheet')).getByRole('button', { name }),
-      );
-      await waitUntilSettled(app);
-    }
-
     test('counts the queued items and unsynced changes', async () => {
       app.services.networkMonitor.setConnectionType('offline');
       app.services.mediaLibrary.addAssets(2);
@@ -114,7 +112,7 @@ describe('signed in', () => {
       await renderSettings();
 
       await pressControl('Sign out');
-      await pressInSheet('Sign out');
+      await confirmSheet(app, 'Sign out');
 
       expect(await screen.findByRole('button', { name: 'Try the demo' })).toBeOnTheScreen();
     });
@@ -123,7 +121,7 @@ describe('signed in', () => {
       await renderSettings();
 
       await pressControl('Sign out');
-      await pressInSheet('Cancel');
+      await confirmSheet(app, 'Cancel');
 
       expect(app.account.state.getState().stage).toBe('ready');
     });

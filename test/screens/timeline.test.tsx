@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { formatDay, formatMonth } from '../../src/ui/format/dates';
+import { createPhone, createSecondPhone } from '../support/launch-app';
 import { readAlbums, readEntries } from '../support/read-library';
 import {
   BEACH,
   createAlbum,
   createBackedUpPhone,
-  createPhone,
   createPhoto,
-  createSecondPhone,
   findTile,
   FOREST,
   formatPhotoTime,
@@ -16,13 +15,16 @@ import {
   HARBOUR,
   listShownPhotos,
   PHOTOS,
-  pressAndSettle,
   pullToRefresh,
-  renderSettled,
   selectPhotos,
-  waitUntilCommitted,
 } from './grid-fixtures';
-import { pressControl, renderWithServices, waitUntilSettled } from './render-with-services';
+import {
+  pressAndSettle,
+  pressControl,
+  renderSettled,
+  renderWithServices,
+  waitUntilSettled,
+} from './render-with-services';
 
 describe('grid', () => {
   test('shows the photos newest first', async () => {
@@ -86,7 +88,7 @@ describe('grid', () => {
 
 describe('badges', () => {
   test('marks a photo outside the queue as not backed up', async () => {
-    await renderSettled(await createPhone([BEACH], { autoBackup: false }));
+    await renderSettled(await createPhone([BEACH], { settings: { autoBackup: false } }));
 
     expect(await findTile(BEACH)).toHaveAccessibleName(/, not backed up$/);
   });
@@ -198,7 +200,7 @@ describe('selection actions', () => {
     await selectPhotos(BEACH, FOREST);
 
     await pressAndSettle(app, 'Favourite');
-    await waitUntilSettled(app, () => waitUntilCommitted(app));
+    await waitUntilSettled(app);
 
     const favourites = readEntries(app.services.codeHostServer).filter((entry) => entry.favourite);
     expect(favourites.map((entry) => entry.fileName).sort()).toEqual(['beach.jpg', 'forest.jpg']);
@@ -235,7 +237,7 @@ describe('selection actions', () => {
 
     await fireEvent.changeText(screen.getByLabelText('Album name'), 'Coast');
     await pressAndSettle(app, 'Create');
-    await waitUntilSettled(app, () => waitUntilCommitted(app));
+    await waitUntilSettled(app);
 
     expect(readAlbums(app.services.codeHostServer)).toMatchObject([
       { name: 'Coast', itemHashes: [expect.any(String), expect.any(String)] },

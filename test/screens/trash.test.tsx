@@ -1,29 +1,29 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { TestApp } from '../support/launch-app';
+import { createPhone, createSecondPhone, type TestApp } from '../support/launch-app';
 import { listFileNames, readAlbums, readEntries } from '../support/read-library';
 import {
   BEACH,
   createAlbum,
   createBackedUpPhone,
-  createPhone,
-  createSecondPhone,
   FOREST,
   getCloudIds,
   getTiles,
   HARBOUR,
   listShownPhotos,
   PHOTOS,
-  pressAndSettle,
   pullToRefresh,
   renderDemo,
-  renderSettled,
   selectFirstTile,
   selectPhotos,
-  waitUntilCommitted,
-  waitUntilLoaded,
 } from './grid-fixtures';
-import { pressControl, waitUntilSettled } from './render-with-services';
+import {
+  pressAndSettle,
+  pressControl,
+  renderSettled,
+  waitUntilLoaded,
+  waitUntilSettled,
+} from './render-with-services';
 
 /** `BEACH` was a favourite and in the album "Coast" before it was moved to the trash. */
 function createPhoneWithTrash(): Promise<TestApp> {
@@ -171,7 +171,7 @@ describe('permanent deletion', () => {
   async function deleteBeach(): Promise<TestApp> {
     const app = await openConfirmation();
     await pressAndSettle(app, 'Delete permanently');
-    await waitUntilSettled(app, () => waitUntilCommitted(app));
+    await waitUntilSettled(app);
     return app;
   }
 

@@ -92,3 +92,13 @@ export async function launchBackedUpPhone(
 ): Promise<TestApp> {
   return startApp(await createPhone(assets, options));
 }
+
+/** Another signed-in phone of the same account, with `assets`. It is not started. */
+export function createSecondPhone(
+  app: TestApp,
+  assets: FakeAssetInput[] = [],
+  options: LaunchOptions = {},
+): Promise<TestApp> {
+  const services = createSecondDeviceServices(app);
+  return createPhone(assets, { ...options, services, limits: app.limits });
+}

@@ -4,17 +4,16 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 
 import type { Collection } from '../../../src/domain/library/collection';
 import { openViewer } from '../../../src/screens/media-grid/viewer-link';
-import { createTestServices } from '../../fakes/create-test-services';
 import type { FakeAssetInput } from '../../fakes/fake-media-library';
 import {
-  createSecondDeviceServices,
-  createSignedInApp,
-  launchSignedInApp,
+  createPhone,
+  createSecondPhone,
+  launchBackedUpPhone,
   type LaunchOptions,
   type TestApp,
 } from '../../support/launch-app';
 import { listItems } from '../../support/read-library';
-import { renderWithServices, waitUntilSettled } from '../render-with-services';
+import { renderSettled, waitUntilSettled } from '../render-with-services';
 
 /** One photo for each day of March 2026 from `lastDay` back to the 1st. */
 export function createDailyPhotos(lastDay: number): FakeAssetInput[] {
@@ -25,33 +24,19 @@ export function createPhotoOfDay(day: number): FakeAssetInput {
   return { fileName: `day-${day}.jpg`, createdAtMs: Date.UTC(2026, 2, day, 12) };
 }
 
-function createServicesWithAssets(assets: FakeAssetInput[]) {
-  const services = createTestServices();
-  services.mediaLibrary.addAssets(assets.length, (index) => assets[index] ?? {});
-  return services;
-}
-
-async function renderApp(app: TestApp): Promise<TestApp> {
-  await renderWithServices(app);
-  await waitUntilSettled(app);
-  return app;
-}
-
 /** Renders a phone that has `assets`. */
 export async function renderPhoneLibrary(
   assets: FakeAssetInput[],
   settings?: LaunchOptions['settings'],
 ): Promise<TestApp> {
-  return renderApp(
-    await createSignedInApp({ services: createServicesWithAssets(assets), settings }),
-  );
+  return renderSettled(await createPhone(assets, { settings }));
 }
 
 /** Renders an empty phone whose account holds `assets`, which another phone backed up. */
 export async function renderCloudLibrary(assets: FakeAssetInput[]): Promise<TestApp> {
-  const firstApp = await launchSignedInApp({ services: createServicesWithAssets(assets) });
+  const firstApp = await launchBackedUpPhone(assets);
   await firstApp.close();
-  return renderApp(await createSignedInApp({ services: createSecondDeviceServices(firstApp) }));
+  return renderSettled(await createSecondPhone(firstApp));
 }
 
 /** Opens the Viewer without waiting for its downloads. */
