@@ -1,76 +1,26 @@
 import { readdir } from 'node:fs/promises';
 
 import ExifReader from 'exifreader';
-import sharp from 'sharp';
 
-import { SharpImageProcessor } from '../../../dev/stand-ins/sharp-image-processor';
 import { createFakeVideo } from '../../../test/fakes/create-fake-video';
 import { CAMERA_EXIF, createTestImage } from '../../../test/fakes/create-test-image';
-import { createTestServices } from '../../../test/fakes/create-test-services';
-import { FakeClock } from '../../../test/fakes/fake-clock';
 import { setUpTemporaryDirectory } from '../../../test/fakes/set-up-temporary-directory';
-import { NodeFileStore } from '../../../tools/node/node-file-store';
+import { findBlackQuadrant } from '../../../test/support/find-black-quadrant';
+import { inspectBytes } from '../../../test/support/inspect-bytes';
 import type { PhoneAsset } from '../ports/media-library';
 import { applyQuality } from './apply-quality';
 import { createThumbnail } from './create-thumbnail';
-import { inspectMediaFile } from './inspect-media-file';
 import type { Quality } from './quality';
 
 const resolvePath = setUpTemporaryDirectory();
 
-async function inspectBytes(bytes: Uint8Array, fields: Partial<PhoneAsset> = {}) {
-  const fileStore = new NodeFileStore(resolvePath());
-  const imageProcessor = new SharpImageProcessor(fileStore, { resolveImagePath: () => null });
-  const services = { clock: new FakeClock(), fileStore, imageProcessor };
-  const asset = createTestServices().mediaLibrary.addAsset({ createdAtMs: null, ...fields });
-  await fileStore.writeBytes('source', bytes);
-  return { services, asset, file: await inspectMediaFile(services, 'source', asset) };
-}
-
 async function reduceBytes(bytes: Uint8Array, quality: Quality, fields?: Partial<PhoneAsset>) {
-  const { services, file } = await inspectBytes(bytes, fields);
+  const { services, file } = await inspectBytes(resolvePath(), bytes, fields);
   const storedFile = await applyQuality(services, file, quality, 'reduced');
   const paths = (await readdir(services.fileStore.rootDirectory)).sort();
   const storedBytes = Buffer.from(await services.fileStore.readBytes(storedFile.path));
   return { storedFile, storedBytes, paths };
 }
-
-/** The black quadrant of `createTestImage` as displayed: 0 is top left, 3 is bottom right. */
-async function findBlackQuadrant(image: Uint8Array | string): Promise<number> {
-  const quadrants = sharp(image, { autoOrient: true }).resize(2, 2, { fit: 'fill' });
-  const pixels = await quadrants.greyscale().raw().toBuffer();
-  return pixels.indexOf(Math.min(...pixels));
-}
-
-describe('inspectMediaFile', () => {
-  test('takes the type from the content, not the name', async () => {
-    const { file } = await inspectBytes(await createTestImage().png().toBuffer(), {
-      fileName: 'IMG_0001.JPEG',
-    });
-
-    expect(file).toMatchObject({ extension: 'png', contentType: 'image/png' });
-  });
-
-  test('describes a video as displayed', async () => {
-    const { file } = await inspectBytes(createFakeVideo({ isRotated: true, durationMs: 1500 }));
-
-    expect(file).toMatchObject({ extension: 'mov', width: 1080, height: 1920, durationSec: 1.5 });
-  });
-
-  test("falls back to the library's fields for an unknown format", async () => {
-    const fields = { width: 1440, height: 1080, durationSec: 7 };
-
-    const { file } = await inspectBytes(Buffer.from('unknown'), { ...fields, fileName: 'A.MTS' });
-
-    expect(file).toMatchObject({ ...fields, extension: 'mts', byteCount: 7 });
-  });
-
-  test('rejects when the file is missing', async () => {
-    const { services, asset } = await inspectBytes(new Uint8Array());
-
-    await expect(inspectMediaFile(services, 'purged', asset)).rejects.toThrow('purged');
-  });
-});
 
 describe('applyQuality', () => {
   const createLargePhoto = () => createTestImage(4400, 220);
@@ -169,38 +119,10 @@ describe.each([
   });
 
   test('has an upright thumbnail', async () => {
-    const { services, file, asset } = await inspectBytes(await createPhoto());
+    const { services, file, asset } = await inspectBytes(resolvePath(), await createPhoto());
 
     await createThumbnail(services, file, asset, 'thumbnail');
 
     expect(await findBlackQuadrant(resolvePath('thumbnail'))).toBe(expectedQuadrant);
-  });
-});
-
-describe('createThumbnail', () => {
-  test('limits the long edge to 400', async () => {
-    const photo = await createTestImage(800, 600).jpeg().toBuffer();
-    const { services, file, asset } = await inspectBytes(photo);
-
-    await createThumbnail(services, file, asset, 'thumbnail');
-
-    expect(await sharp(resolvePath('thumbnail')).metadata()).toMatchObject({ width: 400 });
-  });
-
-  test("uses a frame of the library's video", async () => {
-    const services = createTestServices();
-    const asset = services.mediaLibrary.addAsset({ kind: 'video' });
-    await services.mediaLibrary.copyOriginal(asset.id, 'source');
-    const file = await inspectMediaFile(services, 'source', asset);
-
-    const thumbnail = await createThumbnail(services, file, asset, 'thumbnail');
-
-    expect(thumbnail?.path).toBe('thumbnail');
-  });
-
-  test('returns null for an undecodable file', async () => {
-    const { services, file, asset } = await inspectBytes(Buffer.from('not an image'));
-
-    expect(await createThumbnail(services, file, asset, 'thumbnail')).toBeNull();
   });
 });
