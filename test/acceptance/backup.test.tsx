@@ -40,7 +40,8 @@ describe('Space saver preset', () => {
     const repository = app.services.codeHostServer.getRepository();
     const [path] = repository.listPaths('media/');
     const tags = ExifReader.load(Buffer.from(repository.readFile(path) ?? []));
-    expect([tags['Image Width']?.value, tags['Image Height']?.value]).toEqual([1600, 1200]);
+    expect(tags['Image Width']?.value).toEqual(1600);
+    expect(tags['Image Height']?.value).toEqual(1200);
   });
 
   test('shows the photo as backed up', async () => {

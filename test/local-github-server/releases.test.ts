@@ -79,7 +79,8 @@ test.each([
 ])('a signed URL serves the range %s', async (range, expectedText) => {
   const response = await fetch(await getSignedUrl(await uploadAsset()), { headers: { range } });
 
-  expect([response.status, await response.text()]).toEqual([206, expectedText]);
+  expect(response.status).toEqual(206);
+  expect(await response.text()).toEqual(expectedText);
 });
 
 test.each([

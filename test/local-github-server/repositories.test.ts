@@ -116,7 +116,8 @@ describe('with a repository', () => {
 
     const response = await putFile('b.txt');
 
-    expect([response.status, response.headers.get('retry-after')]).toEqual([403, '60']);
+    expect(response.status).toEqual(403);
+    expect(response.headers.get('retry-after')).toEqual('60');
   });
 
   test('writes resume when the secondary window has passed', async () => {

@@ -1,32 +1,31 @@
 import { CodeHostError } from '../../src/domain/ports/code-host-error';
 import { OTHER_USER } from '../fakes/code-host/fake-code-host-server';
-import { createTestServices } from '../fakes/create-test-services';
-import { createTestApp, launchSignedInApp, relaunchApp } from '../support/launch-app';
-import { listFileNames, listItems, readEntries } from '../support/read-library';
+import { getBackupState } from '../support/backup-fixtures';
+import {
+  createTestApp,
+  launchBackedUpPhone,
+  relaunchApp,
+  type TestApp,
+} from '../support/launch-app';
+import { listBadges, listFileNames, readEntries } from '../support/read-library';
 
 async function launchWithBackup() {
-  const services = createTestServices();
-  services.mediaLibrary.addAsset();
-  const app = await launchSignedInApp({ services });
-  const server = services.codeHostServer;
+  const app = await launchBackedUpPhone([{}]);
+  const server = app.services.codeHostServer;
   return { app, server, repository: server.getRepository() };
 }
 
-async function backUpNewPhoto(app) {
+async function backUpNewPhoto(app: TestApp): Promise<void> {
   app.services.mediaLibrary.addAsset();
   await app.backup.scanLibrary();
   await app.waitUntilIdle();
 }
 
-async function signInAgain(app) {
+async function signInAgain(app: TestApp): Promise<void> {
   await app.account.signIn(app.services.codeHostServer.issueTokens());
   await app.repositorySetup.run();
   await app.waitUntilIdle();
 }
-
-const listBackupStates = async (app) =>
-  (await listItems(app, { type: 'phone' })).map((item) => item.backupState);
-const getStatus = (app) => app.backup.state.getState().status;
 
 test.each([
   ['public', { isPrivate: false }],
@@ -39,7 +38,7 @@ test.each([
 
   await backUpNewPhoto(app);
 
-  expect(getStatus(app)).toEqual({ kind: 'repositoryUnavailable', problem });
+  expect(getBackupState(app).status).toEqual({ kind: 'repositoryUnavailable', problem });
 });
 
 test('uploads nothing more when the repository becomes public during a run', async () => {
@@ -85,7 +84,7 @@ test('shows no item as backed up after the repository is deleted', async () => {
 
   const relaunchedApp = await relaunchApp(app);
 
-  expect(await listBackupStates(relaunchedApp)).not.toContain('done');
+  expect(await listBadges(relaunchedApp)).not.toContain('done');
 });
 
 test('backs everything up again into a repository that is created anew', async () => {
@@ -106,7 +105,7 @@ test('shows no item as backed up after signing in to another account', async () 
 
   await signInAgain(app);
 
-  expect(await listBackupStates(app)).toEqual(['none']);
+  expect(await listBadges(app)).toEqual(['none']);
 });
 
 test('keeps the local index when the token is revoked', async () => {
@@ -115,8 +114,8 @@ test('keeps the local index when the token is revoked', async () => {
 
   const relaunchedApp = await relaunchApp(app);
 
-  expect(getStatus(relaunchedApp)).toEqual({ kind: 'unauthorized' });
-  expect(await listBackupStates(relaunchedApp)).toEqual(['done']);
+  expect(getBackupState(relaunchedApp).status).toEqual({ kind: 'unauthorized' });
+  expect(await listBadges(relaunchedApp)).toEqual(['done']);
 });
 
 test('resumes the queue after the user signs in again', async () => {
@@ -126,7 +125,7 @@ test('resumes the queue after the user signs in again', async () => {
 
   await signInAgain(app);
 
-  expect(await listBackupStates(app)).toEqual(['done', 'done']);
+  expect(await listBadges(app)).toEqual(['done', 'done']);
 });
 
 test('makes no request during a rate limit, across a relaunch', async () => {
@@ -151,12 +150,19 @@ test('counts the edits and uploads that a sign-out would discard', async () => {
   expect(await app.countUnsavedWork()).toEqual({ editCount: 1, queuedItemCount: 1 });
 });
 
-test('clears the token and the local index at sign-out', async () => {
+test('clears the token at sign-out', async () => {
   const { app } = await launchWithBackup();
 
   await app.signOut();
 
   expect(app.services.secureStore.items.has('tokens')).toBe(false);
+});
+
+test('clears the local index at sign-out', async () => {
+  const { app } = await launchWithBackup();
+
+  await app.signOut();
+
   expect(await listFileNames(app, { type: 'cloud' })).toEqual([]);
 });
 

@@ -87,7 +87,8 @@ test.each([
 
   const { entry, storedBytes } = await backUpFile(bytes, 'saver');
 
-  expect([entry.quality, storedBytes.equals(bytes)]).toEqual(['original', true]);
+  expect(entry.quality).toEqual('original');
+  expect(storedBytes.equals(bytes)).toEqual(true);
 });
 
 test('stores an undecodable file without a thumbnail', async () => {

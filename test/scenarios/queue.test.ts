@@ -64,14 +64,19 @@ describe('a backup', () => {
     });
   });
 
-  test('keeps the screen on only while it runs', async () => {
+  test('keeps the screen on while it runs', async () => {
     const app = await startHeldTransfer(1);
-    const wasKeptAwake = app.services.appLifecycle.isKeptAwake();
+
+    expect(app.services.appLifecycle.isKeptAwake()).toBe(true);
+  });
+
+  test('lets the screen turn off once it is paused', async () => {
+    const app = await startHeldTransfer(1);
 
     await app.backup.pause();
     await app.waitUntilIdle();
 
-    expect([wasKeptAwake, app.services.appLifecycle.isKeptAwake()]).toEqual([true, false]);
+    expect(app.services.appLifecycle.isKeptAwake()).toBe(false);
   });
 
   test('records its time', async () => {
@@ -141,7 +146,7 @@ describe.each([
     return app;
   }
 
-  test('stops it', async () => {
+  test('stops the transfer with its reason', async () => {
     const app = await interruptBackup();
 
     expect(getBackupState(app)).toMatchObject({ status: { kind: expectedKind }, queuedCount: 3 });

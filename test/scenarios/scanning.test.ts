@@ -82,7 +82,8 @@ test.each([
   app.services.mediaLibrary.setPermission('granted');
   await app.waitUntilIdle();
 
-  expect([getRepository(app).headId, await listBadges(app)]).toEqual([headId, ['done', 'done']]);
+  expect(getRepository(app).headId).toEqual(headId);
+  expect(await listBadges(app)).toEqual(['done', 'done']);
 });
 
 describe('the scope', () => {
@@ -198,7 +199,8 @@ describe('app data on another phone', () => {
 
     const app = await moveAppData(oldApp, [{ id: 'other-id', fileName: 'A.JPG' }]);
 
-    expect([getRepository(app).headId, await listBadges(app)]).toEqual([headId, ['done']]);
+    expect(getRepository(app).headId).toEqual(headId);
+    expect(await listBadges(app)).toEqual(['done']);
   });
 
   test('uploads another photo that has a known asset id', async () => {

@@ -30,10 +30,14 @@ async function raceBackups(first: TestApp, second: TestApp): Promise<void> {
   await runBackup(first);
 }
 
-async function removeItem(app: TestApp, isPermanent: boolean): Promise<void> {
-  const itemIds = [getItemId(app, 'A.JPG')];
-  await app.editor.moveToTrash(itemIds);
-  if (isPermanent) await app.editor.deletePermanently(itemIds);
+async function trashItem(app: TestApp): Promise<void> {
+  await app.editor.moveToTrash([getItemId(app, 'A.JPG')]);
+  await app.waitUntilIdle();
+}
+
+async function deleteItem(app: TestApp): Promise<void> {
+  await trashItem(app);
+  await app.editor.deletePermanently([getItemId(app, 'A.JPG')]);
   await app.waitUntilIdle();
 }
 
@@ -46,7 +50,7 @@ describe.each(STORAGE_LAYOUT_CASES)('two simultaneous backups of %s files', (_, 
     return [first, second];
   }
 
-  test('both finish', async () => {
+  test('both back up all of their photos', async () => {
     const apps = await backUpTogether();
 
     expect(apps.map((app) => getBackupState(app).backedUpCount)).toEqual([8, 8]);
@@ -105,18 +109,19 @@ test('adds only the motion to a record that the other device stored without it',
 });
 
 describe.each([
-  ['trashed', false],
-  ['deleted permanently', true],
-])('an item that one device has %s', (_, isPermanent) => {
+  ['trashed', trashItem, 'trashedAt'],
+  ['deleted permanently', deleteItem, 'deletedAt'],
+])('an item that one device has %s', (_, removeItem, expectedField) => {
   test('is not uploaded again by another that has the file', async () => {
     const first = await launchBackedUpPhone([PHOTO]);
-    await removeItem(first, isPermanent);
+    await removeItem(first);
     const { headId } = getRepository(first);
     const second = await createSecondPhone(first, [PHOTO]);
 
     await runBackup(second);
 
-    expect([getRepository(first).headId, await listJobs(second)]).toEqual([headId, []]);
+    expect(getRepository(first).headId).toEqual(headId);
+    expect(await listJobs(second)).toEqual([]);
   });
 
   test('is not brought back by an upload that was already in flight', async () => {
@@ -124,30 +129,28 @@ describe.each([
     const second = await createSecondPhone(first, [PHOTO]);
     first.services.codeHost.onNextOperation('createCommit', 'before', async () => {
       await runBackup(second);
-      await removeItem(second, isPermanent);
+      await removeItem(second);
     });
 
     await runBackup(first);
 
-    expect(getEntry(first, 'A.JPG')).toHaveProperty(isPermanent ? 'deletedAt' : 'trashedAt');
+    expect(getEntry(first, 'A.JPG')).toHaveProperty(expectedField);
   });
 });
 
 test('stores a deleted item again when the user asks for it', async () => {
   const app = await launchBackedUpPhone([{ ...PHOTO, pairedVideo: strToU8('motion') }]);
-  await removeItem(app, true);
+  await deleteItem(app);
 
   await app.backup.requestUpload(['asset-1']);
   await app.waitUntilIdle();
 
-  expect([readStoredBytes(app, getEntry(app, 'A.JPG')), await listBadges(app)]).toEqual([
-    PHOTO.bytes,
-    ['done'],
-  ]);
+  expect(readStoredBytes(app, getEntry(app, 'A.JPG'))).toEqual(PHOTO.bytes);
+  expect(await listBadges(app)).toEqual(['done']);
 });
 
 describe('the original stays when a Space saver device', () => {
-  test('meets it', async () => {
+  test('backs up the same photo', async () => {
     const first = await launchBackedUpPhone([PHOTO]);
 
     await runBackup(await createSecondPhone(first, [PHOTO], SPACE_SAVER));
@@ -206,8 +209,6 @@ test('uploads no reduced copy, edit or paired video that a restore saved', async
 
   await runRestore(newPhone);
 
-  expect([getRepository(newPhone).headId, await listBadges(newPhone)]).toEqual([
-    headId,
-    ['done', 'done', 'done'],
-  ]);
+  expect(getRepository(newPhone).headId).toEqual(headId);
+  expect(await listBadges(newPhone)).toEqual(['done', 'done', 'done']);
 });

@@ -190,21 +190,24 @@ describe('a change during a check', () => {
   test.each([
     ['quick', 'listReleases'],
     ['full', 'downloadAsset'],
-  ] as const)('is no damage when a %s check meets a deleted item', async (kind, operationName) => {
-    const limits = STORAGE_LAYOUTS.asset;
-    const otherPhone = await launchBackedUpPhone(createPhotoInputs(1), { limits });
-    const app = await launchSecondDevice(otherPhone);
-    app.services.codeHost.onNextOperation(operationName, 'before', async () => {
-      await otherPhone.editor.moveToTrash([getItemId(app, FILE_NAME)]);
-      await otherPhone.editor.deletePermanently([getItemId(app, FILE_NAME)]);
-      await otherPhone.waitUntilIdle();
-    });
+  ] as const)(
+    'is no damage when a %s check reaches a deleted item',
+    async (kind, operationName) => {
+      const limits = STORAGE_LAYOUTS.asset;
+      const otherPhone = await launchBackedUpPhone(createPhotoInputs(1), { limits });
+      const app = await launchSecondDevice(otherPhone);
+      app.services.codeHost.onNextOperation(operationName, 'before', async () => {
+        await otherPhone.editor.moveToTrash([getItemId(app, FILE_NAME)]);
+        await otherPhone.editor.deletePermanently([getItemId(app, FILE_NAME)]);
+        await otherPhone.waitUntilIdle();
+      });
 
-    const report = await runCheck(app, kind);
+      const report = await runCheck(app, kind);
 
-    expect(getRepository(app).releases.listAssets()).toEqual([]);
-    expect(report).toMatchObject({ damagedItemCount: 0 });
-  });
+      expect(getRepository(app).releases.listAssets()).toEqual([]);
+      expect(report).toMatchObject({ damagedItemCount: 0 });
+    },
+  );
 
   test('is no damage when an item is added after the listing', async () => {
     const app = await launchBackedUpPhone(createPhotoInputs(1));

@@ -151,7 +151,7 @@ describe('suggestions', () => {
     expect(await screen.findByText('Recent months')).toBeOnTheScreen();
   });
 
-  test('give way to a message in an empty library', async () => {
+  test('are replaced by a message in an empty library', async () => {
     await renderSettled(await createPhone([]), '/search');
 
     expect(screen.getByText('Nothing to search yet')).toBeOnTheScreen();
