@@ -29,8 +29,9 @@ void runCommand({
   },
   async run({ 'source-directory': sourceDirectory, 'data-directory': dataDirectory, port }) {
     // An explicit exit runs the handler that ends Metro. All other state is already on disk.
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
       process.once(signal, () => process.exit());
+    }
 
     console.log('Starting Metro…');
     const backend = await PreviewBackend.start({

@@ -61,8 +61,9 @@ describe('resume after force-quit', () => {
     services.mediaLibrary.addAssets(20);
     const sixthCommit = Promise.withResolvers<void>();
     const removeInterceptor = services.codeHost.addInterceptor(async (operation, execute) => {
-      if (operation.name !== 'createCommit' || readEntries(services.codeHostServer).length < 5)
+      if (operation.name !== 'createCommit' || readEntries(services.codeHostServer).length < 5) {
         return execute();
+      }
       sixthCommit.resolve();
       return new Promise(() => {});
     });

@@ -83,8 +83,9 @@ export class IosMediaLibrary extends ExpoMediaLibrary {
         await copyToCache(original, destinationPath);
       } catch (error) {
         // iOS 18 can deny reading the resolved file. An export would store an edit as the original.
-        if (error instanceof StorageFullError || (await findEditedFile(asset, original)))
+        if (error instanceof StorageFullError || (await findEditedFile(asset, original))) {
           throw error;
+        }
         await exportLatestVersion(asset, destinationPath);
       }
       return getCopiedFile(asset, original);

@@ -209,8 +209,9 @@ export class LibraryEditor {
       if (hashes.length === 0) return;
       // An earlier edit or upload request that still waits would undo this edit when it ends.
       if (type !== 'restoreFromTrash') {
-        for (const group of await listRecordEdits(database, hashes))
+        for (const group of await listRecordEdits(database, hashes)) {
           await this.promoteEditGroup(group);
+        }
       }
       if (type === 'deleteItems') {
         await database.executeStatements([createDeleteStatement('upload_jobs', assetIds)]);

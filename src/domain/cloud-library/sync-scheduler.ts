@@ -32,8 +32,9 @@ export class SyncScheduler implements Worker {
       }),
       services.networkMonitor.subscribe(() => this.requestSync()),
       access.state.subscribe((state, previousState) => {
-        if (isAccessBlocked(previousState) && !isAccessBlocked(state))
+        if (isAccessBlocked(previousState) && !isAccessBlocked(state)) {
           this.networkTask.requestRun();
+        }
       }),
       cloudLibrary.pendingEdits.additionListeners.subscribe(() => this.networkTask.requestRun()),
       // A commit can release assets, which are then due for deletion.
@@ -81,8 +82,9 @@ export class SyncScheduler implements Worker {
       this.retryTimer.resetBackoff();
     } catch {
       // The screens show the failure through the sync and access states, and "Waiting to sync".
-      if (!signal.aborted && !isAccessBlocked(access.state.getState()))
+      if (!signal.aborted && !isAccessBlocked(access.state.getState())) {
         this.retryTimer.scheduleRetry();
+      }
     }
   }
 

@@ -41,8 +41,9 @@ export class FetchedTrees {
       for (const entry of await this.readTree(treeId)) {
         const path = pathPrefix + entry.name;
         if (isFile(entry)) blobIds.set(path, entry.objectId);
-        if (isDirectory(entry))
+        if (isDirectory(entry)) {
           directories.push({ pathPrefix: `${path}/`, treeId: entry.objectId });
+        }
       }
       if (blobIds.size + directories.length > MAX_LISTED_ENTRY_COUNT) {
         throw createInvalidResponseError(`${rootId} has over ${MAX_LISTED_ENTRY_COUNT} entries`);

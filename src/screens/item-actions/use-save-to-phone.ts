@@ -20,8 +20,9 @@ export function useSaveToPhone(): (itemIds: ItemId[]) => Promise<boolean> {
   function describeSaving(itemCount: number): string {
     const { connectionType } = connection.getState();
     const items = formatCount(itemCount);
-    if (isTransferAllowed(connectionType, settings.state.getState()))
+    if (isTransferAllowed(connectionType, settings.state.getState())) {
       return `Saving ${items} to this phone`;
+    }
     return `${items} will be saved when you're ${connectionType === 'cellular' ? 'on Wi-Fi' : 'online'}`;
   }
 

@@ -39,8 +39,9 @@ export function useThumbnail(item: LibraryItem): ThumbnailState {
       hasFailed = false;
       try {
         const source = await loadThumbnail(signal);
-        if (!signal.aborted)
+        if (!signal.aborted) {
           setDownload({ key, source, problem: source === null ? 'unavailable' : null });
+        }
       } catch (error) {
         if (signal.aborted) return;
         hasFailed = true;

@@ -42,8 +42,9 @@ export function PhoneAlbumsScreen(): ReactElement {
     [appLifecycle, refetch],
   );
 
-  if (data?.albums && data.albums.length > 0)
+  if (data?.albums && data.albums.length > 0) {
     return <AlbumChecklist title={title} albums={data.albums} />;
+  }
 
   function renderPlaceholder(): ReactElement {
     if (isError) {

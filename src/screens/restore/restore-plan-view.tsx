@@ -39,8 +39,9 @@ export function RestorePlanView({ scope, onStart }: RestorePlanViewProps): React
     gcTime: 0,
   });
 
-  if (hasIndex && plan && plan.itemCount > 0)
+  if (hasIndex && plan && plan.itemCount > 0) {
     return <RestorePlanForm scope={scope} plan={plan} onStart={onStart} />;
+  }
 
   function renderPlaceholder(): ReactElement {
     if (!hasIndex && syncFailure) {

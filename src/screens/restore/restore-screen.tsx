@@ -25,7 +25,8 @@ export function RestoreScreen(): ReactElement {
   });
   const isIdle = useStore(restore.state, ({ status }) => status.kind === 'idle');
 
-  if (isIdle || isPlanning)
+  if (isIdle || isPlanning) {
     return <RestorePlanView scope={scope} onStart={() => setIsPlanning(false)} />;
+  }
   return <RestoreProgressView />;
 }

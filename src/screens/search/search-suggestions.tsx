@@ -32,8 +32,9 @@ export function SearchSuggestions({
   const datesQuery = useLiveQuery(queryDateSuggestions(browser));
   const albums = useLiveQuery(browser.queryAlbums()).data?.slice(0, MAX_ALBUM_COUNT) ?? [];
 
-  if (datesQuery.isLoadingError)
+  if (datesQuery.isLoadingError) {
     return <LoadErrorState title="Couldn't load suggestions" onRetry={datesQuery.refetch} />;
+  }
   if (!datesQuery.data) return <DelayedSpinner shouldFill />;
   const { recentMonths, years } = datesQuery.data;
   if (years.length === 0) {

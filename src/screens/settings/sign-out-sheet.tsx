@@ -29,10 +29,12 @@ export function useSignOutPrompt(): { open: () => void; sheetProps: SignOutSheet
 
 function describeConsequences({ queuedItemCount, editCount }: UnsavedWork): string {
   const paragraphs = ['Your photos stay on this phone and your backups stay on GitHub.'];
-  if (queuedItemCount > 0)
+  if (queuedItemCount > 0) {
     paragraphs.push(`${formatCount(queuedItemCount)} still waiting won't be backed up.`);
-  if (editCount > 0)
+  }
+  if (editCount > 0) {
     paragraphs.push(`${formatCount(editCount, 'change')} not yet synced will be lost.`);
+  }
   return paragraphs.join('\n\n');
 }
 

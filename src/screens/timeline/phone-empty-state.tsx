@@ -34,8 +34,9 @@ export function PhoneEmptyState({
   const hasFullAccess = useStore(backup.state, (state) => state.permission === 'granted');
   const cloudItemCount = useLiveQuery(useLibrary().browser.queryCloudTotals()).data?.itemCount ?? 0;
 
-  if (hasScanFailed)
+  if (hasScanFailed) {
     return <LoadErrorState title={PHONE_ERROR_TITLE} onRetry={() => backup.scanLibrary()} />;
+  }
   if (!hasScanned || hasCountedItems) return <GridPlaceholder />;
   if (shouldOfferRestore && hasFullAccess && cloudItemCount > 0) {
     return (

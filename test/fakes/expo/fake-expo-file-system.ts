@@ -103,8 +103,9 @@ export class Directory extends Entry {
   }
 
   create(): void {
-    for (let uri = this.uri; uri.includes('/'); uri = posix.dirname(uri))
+    for (let uri = this.uri; uri.includes('/'); uri = posix.dirname(uri)) {
       volume.directories.add(uri);
+    }
   }
 
   delete(): void {

@@ -89,8 +89,9 @@ async function replaceMainFile(
   fileWriter: DraftFileWriter,
 ): Promise<ManifestEntry> {
   if (main?.hash !== record.hash) return record;
-  if (!isHigherQuality(main.quality, record.quality) && !isStillDamaged(record, main))
+  if (!isHigherQuality(main.quality, record.quality) && !isStillDamaged(record, main)) {
     return record;
+  }
   return {
     ...record,
     ...(await describeFile(main, main.hash, fileWriter)),

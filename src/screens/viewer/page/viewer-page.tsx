@@ -49,8 +49,9 @@ export function ViewerPage({
 
   function correctAspectRatio({ width, height }: Size): void {
     const relativeError = Math.abs(width / height / aspectRatio - 1);
-    if (width > 0 && height > 0 && relativeError > ASPECT_RATIO_TOLERANCE)
+    if (width > 0 && height > 0 && relativeError > ASPECT_RATIO_TOLERANCE) {
       setAspectRatio(width / height);
+    }
   }
 
   return (
@@ -106,7 +107,7 @@ function PhotoOverlay({
   );
   // Hiding the controls uncovers the preview.
   if (fullImage.failure && !areControlsVisible) return null;
-  if (fullImage.failure)
+  if (fullImage.failure) {
     return (
       <LoadFailure
         title="Couldn't load this photo"
@@ -114,6 +115,7 @@ function PhotoOverlay({
         onRetry={fullImage.retry}
       />
     );
+  }
   return !fullImage.isDisplayed || isMotionLoading ? <MediaSpinner /> : null;
 }
 

@@ -20,8 +20,9 @@ export class PlaybackSourceLoader {
 
   /** Rejects when a source cannot be fetched, or when the downloaded file was already supplied. */
   async loadNextSource(options: TransferOptions): Promise<MediaSource> {
-    if (this.hasDownloaded)
+    if (this.hasDownloaded) {
       throw new Error(`The player refused every source of item ${this.item.id}`);
+    }
     if (this.streamAttemptCount < MAX_STREAM_ATTEMPT_COUNT) {
       this.streamAttemptCount += 1;
       const stream = await this.mediaSources.getVideoStream(this.item);

@@ -122,8 +122,9 @@ export class Playback {
       player.addListener('timeUpdate', ({ currentTime }) => this.applyPosition(currentTime)),
       player.addListener('playingChange', ({ isPlaying }) => {
         // The system also pauses the player, for a call or when headphones are unplugged.
-        if (this.isRunning() && player.status === 'readyToPlay')
+        if (this.isRunning() && player.status === 'readyToPlay') {
           this.state.setState({ shouldPlay: isPlaying });
+        }
       }),
       player.addListener('playToEnd', () => {
         if (!this.isRunning()) return;
@@ -148,8 +149,9 @@ export class Playback {
       const source = await this.sourceLoader.loadNextSource({
         signal,
         onProgress: (transferredByteCount, totalByteCount) => {
-          if (!signal.aborted)
+          if (!signal.aborted) {
             this.state.setState({ download: { transferredByteCount, totalByteCount } });
+          }
         },
       });
       if (!signal.aborted) await this.attachSource(player, source, signal);

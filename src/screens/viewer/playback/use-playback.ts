@@ -32,8 +32,9 @@ export function usePlayback(item: LibraryItem, { isMuted, isSkimming }: Playback
     const isOnCellularData =
       item.assetId === null && connection.getState().connectionType === 'cellular';
     const hasStarted = playback.state.getState().player !== null;
-    if (item.kind === 'video' && !hasStarted && !isOnCellularData && !isMotionReduced)
+    if (item.kind === 'video' && !hasStarted && !isOnCellularData && !isMotionReduced) {
       playback.play();
+    }
   });
 
   useEffect(() => () => playback.release(), [playback]);
