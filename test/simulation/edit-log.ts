@@ -11,6 +11,8 @@ export interface LoggedEdit {
   itemId?: string;
   /** For an edit that takes effect only when this asset is backed up. */
   awaitedAsset?: TrackedAsset;
+  /** For a tile without a known record: the edit replaces only the edits of that tile. */
+  isLimitedToTile?: boolean;
 }
 
 interface TrackedEdit extends LoggedEdit {
@@ -34,7 +36,10 @@ export class EditLog {
       ({ deviceName, awaitedAsset, itemId, isSent }) =>
         deviceName === edit.deviceName && (!awaitedAsset || isSent || itemId === edit.itemId),
     );
-    const earlierEdits = new Set([...ownEdits, ...(this.receivedEdits.get(edit.deviceName) ?? [])]);
+    const knownEdits = [...ownEdits, ...(this.receivedEdits.get(edit.deviceName) ?? [])];
+    const earlierEdits = new Set(
+      edit.isLimitedToTile ? ownEdits.filter(({ itemId }) => itemId === edit.itemId) : knownEdits,
+    );
     const trackedEdit = { ...edit, isCertain: false, isSent: false, earlierEdits };
     this.edits.push(trackedEdit);
     return trackedEdit;

@@ -49,13 +49,7 @@ export class SimulatedUser {
       }
       case 'toggleFavourite':
         return this.useItem({ type: action.tab }, action.itemIndex, (item, hash) =>
-          item.isFavourite
-            ? this.makeEdit({ key: `favourite:${hash}`, value: false, itemId: item.id }, () =>
-                editor.setFavourite([item.id], false),
-              )
-            : this.includeItem(item, `favourite:${hash}`, () =>
-                editor.setFavourite([item.id], true),
-              ),
+          this.toggleFavourite(item, `favourite:${hash}`),
         );
       case 'moveToTrash':
         return this.changeVisibility({ type: action.tab }, action, 'trashed');
@@ -72,6 +66,13 @@ export class SimulatedUser {
     const finishSync = this.editLog.startSync(this.device.name);
     const [{ status }] = await Promise.allSettled([this.app.cloudLibrary.sync()]);
     if (status === 'fulfilled') finishSync();
+  }
+
+  private toggleFavourite(item: LibraryItem, key: string): Promise<void> {
+    const applyEdit = () => this.app.editor.setFavourite([item.id], !item.isFavourite);
+    if (!item.isFavourite) return this.includeItem(item, key, applyEdit);
+    const tile = { itemId: item.id, isLimitedToTile: item.hash === null };
+    return this.makeEdit({ key, value: false, ...tile }, applyEdit);
   }
 
   private async editAlbum(action: AlbumAction, uniqueName: string): Promise<void> {
