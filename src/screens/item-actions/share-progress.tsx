@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
@@ -9,6 +8,7 @@ import { formatByteProgress } from '../../ui/format/numbers';
 import { ProgressBar } from '../../ui/progress-bar';
 import { createThemedStyles } from '../../ui/theme/create-themed-styles';
 import { durationsMs, radii, sizes, spacing } from '../../ui/theme/tokens';
+import { useOverlayBottom } from '../../ui/toast/bottom-bar-height';
 
 export interface ShareProgressProps {
   transferredByteCount: number;
@@ -23,9 +23,9 @@ export function ShareProgress({
   onCancel,
 }: ShareProgressProps): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottom = useOverlayBottom();
   return (
-    <View style={[styles.container, { bottom: insets.bottom + sizes.tabBar + spacing.md }]}>
+    <View style={[styles.container, { bottom }]}>
       <Animated.View
         entering={FadeIn.delay(durationsMs.loadingDelay).duration(durationsMs.medium)}
         style={styles.card}

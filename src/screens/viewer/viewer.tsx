@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/icon-button';
 import { navigateBack } from '../../ui/navigate-back';
 import { MenuSheet } from '../../ui/sheet/menu-sheet';
 import { ThemeProvider, useTheme } from '../../ui/theme/theme';
+import { useReportBottomBarHeight } from '../../ui/toast/bottom-bar-height';
 import { useItemActions } from '../item-actions/use-item-actions';
 import { reportViewedItem } from '../media-grid/viewer-link';
 import { ActionBar } from './controls/action-bar';
@@ -40,6 +41,9 @@ export function Viewer({ collection, cursor, onMove }: ViewerProps): ReactElemen
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState<Size>({ width: windowSize.width, height: windowSize.height });
   const [areaBetweenBars, setAreaBetweenBars] = useState<VerticalBounds | null>(null);
+  useReportBottomBarHeight(
+    areaBetweenBars ? windowSize.height - areaBetweenBars.top - areaBetweenBars.height : 0,
+  );
   const [openSheet, setOpenSheet] = useState<'info' | 'menu' | null>(null);
   const [zoomedItemId, setZoomedItemId] = useState<ItemId | null>(null);
   const [isSkimming, setIsSkimming] = useState(false);

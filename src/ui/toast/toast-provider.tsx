@@ -11,6 +11,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import type { Action } from '../action';
+import { BottomBarHeightProvider } from './bottom-bar-height';
 import { Toast, type ToastContent } from './toast';
 
 const DURATION_MS = 4_000;
@@ -51,12 +52,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ShowToastContext value={showToast}>
-      {children}
-      {toast && (
-        <AboveModals>
-          <Toast {...toast} />
-        </AboveModals>
-      )}
+      <BottomBarHeightProvider>
+        {children}
+        {toast && (
+          <AboveModals>
+            <Toast {...toast} />
+          </AboveModals>
+        )}
+      </BottomBarHeightProvider>
     </ShowToastContext>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Action } from '../action';
 import { AppPressable } from '../app-pressable';
 import { AppText } from '../app-text';
 import { createThemedStyles } from '../theme/create-themed-styles';
 import { durationsMs, radii, sizes, spacing } from '../theme/tokens';
+import { useOverlayBottom } from './bottom-bar-height';
 
 export interface ToastContent {
   message: string;
@@ -16,9 +16,9 @@ export interface ToastContent {
 
 export function Toast({ message, action }: ToastContent): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottom = useOverlayBottom();
   return (
-    <View style={[styles.container, { bottom: insets.bottom + sizes.tabBar + spacing.md }]}>
+    <View style={[styles.container, { bottom }]}>
       <Animated.View entering={FadeIn.duration(durationsMs.medium)} style={styles.toast}>
         <AppText variant="bodySmall" color="textInverse" style={styles.message}>
           {message}

@@ -109,6 +109,7 @@ describe('loading', () => {
     await fireEvent(image, 'error', { nativeEvent: { error: 'Unsupported format' } });
 
     expect(screen.getByText("Couldn't load this photo")).toBeOnTheScreen();
+    expect(screen.getByText(/^It may be damaged/)).toBeOnTheScreen();
   });
 });
 

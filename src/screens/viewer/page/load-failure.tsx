@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import type { Failure } from '../../../domain/failure';
 import { AppText } from '../../../ui/app-text';
-import { Button } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
 import { useIsOffline } from '../../cloud/use-is-offline';
 import { describeFailure } from '../../shell/describe-failure';
@@ -12,6 +11,8 @@ import { useApp } from '../../shell/use-app';
 import { useCommonActions } from '../../shell/use-common-actions';
 import { AreaBetweenBars } from './area-between-bars';
 import { MediaCard } from './media-card';
+
+const UNREADABLE_FILE_MESSAGE = "It may be damaged, or in a format that this phone can't show.";
 
 interface LoadFailureProps {
   title: string;
@@ -47,16 +48,15 @@ export function LoadFailure({ title, failure, onRetry }: LoadFailureProps): Reac
       ? signInAgain
       : { label: 'Try again', onPress: onRetry };
   return (
-    <MediaCard>
+    <MediaCard action={action}>
       <AppText variant="bodyStrong" color="onMedia" role="alert" isCentered>
         {title}
       </AppText>
-      {failure.kind !== 'unknown' && (
-        <AppText variant="bodySmall" color="textSecondary" isCentered>
-          {describeFailure(failure, services.clock)}
-        </AppText>
-      )}
-      <Button {...action} variant="text" isCompact />
+      <AppText variant="bodySmall" color="textSecondary" isCentered>
+        {failure.kind === 'unknown'
+          ? UNREADABLE_FILE_MESSAGE
+          : describeFailure(failure, services.clock)}
+      </AppText>
     </MediaCard>
   );
 }

@@ -1,31 +1,39 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import type { Action } from '../../../ui/action';
+import { Button } from '../../../ui/button';
 import { createThemedStyles } from '../../../ui/theme/create-themed-styles';
 import { radii, sizes, spacing } from '../../../ui/theme/tokens';
 import { AreaBetweenBars } from './area-between-bars';
 
-/** An opaque card for a message over a picture. It scrolls when large text does not fit. */
-export function MediaCard({ children }: { children: ReactNode }): ReactElement {
+interface MediaCardProps {
+  action: Action;
+  children: ReactNode;
+}
+
+/** An opaque card over a picture. When large text does not fit, it scrolls above `action`. */
+export function MediaCard({ action, children }: MediaCardProps): ReactElement {
   const styles = useStyles();
   return (
     <AreaBetweenBars alignment="center">
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.card}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <View style={styles.card}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <Button {...action} variant="text" isCompact />
+      </View>
     </AreaBetweenBars>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: sizes.maxMessageWidth,
+    paddingBottom: spacing.sm,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },

@@ -7,7 +7,6 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { AppPressable } from '../../../ui/app-pressable';
 import { AppText } from '../../../ui/app-text';
-import { Button } from '../../../ui/button';
 import { formatByteProgress } from '../../../ui/format/numbers';
 import { Icon } from '../../../ui/icon';
 import { ProgressBar } from '../../../ui/progress-bar';
@@ -47,7 +46,7 @@ export function VideoOverlay({
   if (download && playback.item.assetId === null) {
     const { transferredByteCount, totalByteCount } = download;
     return (
-      <MediaCard>
+      <MediaCard action={{ label: 'Cancel', onPress: () => playback.cancelLoading() }}>
         <AppText variant="bodyStrong" color="onMedia" isCentered>
           Downloading video
         </AppText>
@@ -59,7 +58,6 @@ export function VideoOverlay({
         <AppText variant="caption" color="textSecondary" isTabular isCentered>
           {totalByteCount ? formatByteProgress(transferredByteCount, totalByteCount) : 'Starting…'}
         </AppText>
-        <Button label="Cancel" variant="text" isCompact onPress={() => playback.cancelLoading()} />
       </MediaCard>
     );
   }
