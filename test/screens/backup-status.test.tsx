@@ -185,6 +185,14 @@ test('lists a failed item with its reason', async () => {
   expect(await screen.findByText('The file is empty.')).toBeOnTheScreen();
 });
 
+test('names a failed item that is an empty file', async () => {
+  app.services.mediaLibrary.addAsset({ fileName: 'empty.jpg', bytes: new Uint8Array() });
+
+  await renderBackupStatus();
+
+  expect(await screen.findByText('empty.jpg')).toBeOnTheScreen();
+});
+
 test('backs up a failed item after its Retry', async () => {
   const { id } = app.services.mediaLibrary.addAsset({ copyError: new Error('Unreadable') });
   await renderBackupStatus();

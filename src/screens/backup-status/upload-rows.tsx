@@ -77,7 +77,8 @@ export function FailedUploadRow({ item, reason }: FailedUpload): ReactElement {
   const runAction = useRunAction();
   const isLargeText = useIsLargeText();
   const { assetId } = item;
-  const title = getRowTitle(item);
+  // An empty file has no thumbnail, so only its name identifies it.
+  const title = reason === 'emptyFile' && item.fileName !== '' ? item.fileName : getRowTitle(item);
   return (
     <ValueRow
       leading={
