@@ -22,7 +22,7 @@ export function CountGroup({ counts }: { counts: LabelledCount[] }): ReactElemen
           key={label}
           accessible
           aria-label={`${label}: ${formatNumber(count)}`}
-          style={!isLargeText && styles.column}
+          style={isLargeText ? styles.line : styles.column}
         >
           <AppText
             variant="title"
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md },
 });

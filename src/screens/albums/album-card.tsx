@@ -10,6 +10,7 @@ import { Icon } from '../../ui/icon';
 import { MediaBadge } from '../../ui/media/media-badge';
 import { mediaSizes } from '../../ui/media/media-tokens';
 import { radii, spacing } from '../../ui/theme/tokens';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { ItemThumbnail } from '../media-grid/item-thumbnail';
 import { FAVOURITES_ID, openAlbum } from './album-routes';
 
@@ -19,6 +20,7 @@ export type AlbumCardContent = Pick<
 >;
 
 export function AlbumCard({ album }: { album: AlbumCardContent }): ReactElement {
+  const isLargeText = useIsLargeText();
   const captions = [
     formatCount(album.itemCount),
     ...(album.hasPendingEdits ? ['Waiting to sync'] : []),
@@ -40,7 +42,7 @@ export function AlbumCard({ album }: { album: AlbumCardContent }): ReactElement 
         )}
       </View>
       <View>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={isLargeText ? 4 : 2}>
           {album.name}
         </AppText>
         <AppText variant="caption" color="textSecondary" isTabular>

@@ -80,7 +80,7 @@ function AlbumsContent({ onCreateAlbum }: { onCreateAlbum: () => void }): ReactE
         <EmptyState
           icon={Library}
           title="No albums yet"
-          message="Albums follow you to every phone you sign in on."
+          message="Albums follow you to every phone you sign&nbsp;in&nbsp;on."
           actions={[{ label: 'New album', onPress: onCreateAlbum }]}
         />
       </CloudIndexGate>

@@ -123,14 +123,14 @@ export function describeBackupStatus(
     case 'failed':
       return {
         chipLabel: `${formatNumber(failedCount)} failed`,
-        title: `${formatCount(failedCount)} couldn't be backed up`,
+        title: `${formatCount(failedCount)} couldn't be backed\u00A0up`,
         icon: CircleAlert,
         tone: 'error',
       };
     case 'pending':
       return {
         chipLabel: `${formatNumber(pendingCount)} new`,
-        title: `${formatCount(pendingCount)} not backed up`,
+        title: `${formatCount(pendingCount)} not backed\u00A0up`,
         icon: CloudUpload,
         tone: 'neutral',
       };
@@ -139,7 +139,7 @@ export function describeBackupStatus(
         chipLabel: 'Backed up',
         title: status.isPartial
           ? 'Your chosen photos are backed\u00A0up'
-          : 'Everything is backed up',
+          : 'Everything is backed\u00A0up',
         icon: CloudCheck,
         tone: 'accent',
       };

@@ -22,8 +22,8 @@ import { useRunAction } from '../shell/use-run-action';
 import { SHARE_ICON } from './share-icon';
 import { useItemActions } from './use-item-actions';
 
-/** Fits the longest label on one line, at the default text size. */
-const MIN_BAR_ACTION_WIDTH = 76;
+/** Fits the longest label with a margin. Most phones then show four actions. */
+const MIN_BAR_ACTION_WIDTH = 88;
 /** Spares a query for each step of a drag. */
 const FAVOURITE_CHECK_DELAY_MS = 100;
 

@@ -50,7 +50,7 @@ export function SearchResults({
           message={
             hasFilters
               ? 'Nothing matches with these filters on.'
-              : 'Try a date such as “May 2024” or “3 May”, an album name or a file name.'
+              : 'Try a date such as “May\u00A02024” or “3\u00A0May”, an album name or a file name.'
           }
           actions={hasFilters ? [{ label: 'Clear filters', onPress: onClearFilters }] : []}
         />
