@@ -3,6 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Page } from '@playwright/test';
 
+import type { PreviewDriver } from './preview-driver';
+
 interface Variant {
   name: string;
   viewport: { width: number; height: number };
@@ -38,8 +40,6 @@ const TEXT_SIZES = [
 
 /** Covers the longest transition and the delay of a loading indicator. */
 const TRANSITION_DURATION_MS = 600;
-/** `pauseAt` rejects a time that has passed by the time that the call reaches the page. */
-const PAUSE_LEAD_MS = 400;
 const LAYOUT_PASS_COUNT = 3;
 const LAYOUT_PASS_DURATION_MS = 50;
 
@@ -48,12 +48,15 @@ const LAYOUT_PASS_DURATION_MS = 50;
  * meanwhile, so that a toast or a timer outlasts all variants on any machine.
  */
 export async function captureVariants(
-  page: Page,
+  { page, phone }: PreviewDriver,
   sceneName: string,
   outputDirectory: string,
 ): Promise<void> {
   await sleep(TRANSITION_DURATION_MS);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_LEAD_MS);
+  // `pauseAt` rejects a time in the page's past, so the page's time must stand still first.
+  const timeMs = phone.clock.getTimeMs();
+  await page.clock.setFixedTime(timeMs);
+  await page.clock.pauseAt(timeMs);
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await page.screenshot({
@@ -62,6 +65,7 @@ export async function captureVariants(
     });
   }
   await applyVariant(page, LIGHT);
+  await page.clock.setSystemTime(phone.clock.getTimeMs());
   await page.clock.resume();
 }
 

@@ -19,7 +19,7 @@ const SCREEN_HEIGHT = 1013;
 const CORNER_RADIUS = 48;
 const GAP = 32;
 const BACKGROUND_COLOR = '#DDF1F2';
-const WEBP_QUALITY = 84;
+const JPEG_QUALITY = 82;
 
 const CORNER_MASK = Buffer.from(
   `<svg xmlns="http://www.w3.org/2000/svg" width="${SCREEN_WIDTH}" height="${SCREEN_HEIGHT}">
@@ -31,7 +31,7 @@ export const DOCUMENTATION_SCENE_NAMES = Object.values(SCREENSHOTS_BY_IMAGE)
   .flat()
   .map((screenshotName) => path.parse(screenshotName).name);
 
-/** Writes one WebP file for each entry of `SCREENSHOTS_BY_IMAGE`. */
+/** Writes one JPEG file for each entry of `SCREENSHOTS_BY_IMAGE`. */
 export async function composeDocumentationImages(
   screenshotDirectory: string,
   outputDirectory: string,
@@ -51,8 +51,8 @@ export async function composeDocumentationImages(
           left: GAP + index * (SCREEN_WIDTH + GAP),
         })),
       )
-      .webp({ quality: WEBP_QUALITY, smartSubsample: true })
-      .toFile(path.join(outputDirectory, `${imageName}.webp`));
+      .jpeg({ quality: JPEG_QUALITY, mozjpeg: true, chromaSubsampling: '4:4:4' })
+      .toFile(path.join(outputDirectory, `${imageName}.jpg`));
   }
 }
 

@@ -1,6 +1,8 @@
+import { randomBytes } from 'node:crypto';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { StorageFullError } from '../../src/domain/ports/file-store';
 import type { FaultEffect } from '../local-github-server/http/fault';
 import type { PreviewBackend } from '../preview/preview-backend';
 
@@ -40,6 +42,22 @@ export function failScans({ phone }: Target): void {
   phone.mediaLibrary.listAssets = () => Promise.reject(new Error('The library is unavailable'));
 }
 
+export function fillStorage({ phone }: Target): void {
+  const rejectWrite = (): Promise<never> =>
+    Promise.reject(new StorageFullError('No space is left'));
+  phone.fileStore.maxFreeByteCount = 0;
+  phone.mediaLibrary.copyOriginal = rejectWrite;
+  phone.mediaLibrary.saveAsset = rejectWrite;
+}
+
+export function refuseToSaveVideos({ phone: { mediaLibrary } }: Target): void {
+  const saveAsset = mediaLibrary.saveAsset.bind(mediaLibrary);
+  mediaLibrary.saveAsset = (asset) =>
+    asset.fileName.endsWith('.mp4')
+      ? Promise.reject(new Error('Unsupported codec'))
+      : saveAsset(asset);
+}
+
 export async function executeSql({ phone }: Target, script: string): Promise<void> {
   const connection = await phone.openSqlConnection('persistent');
   await connection.executeScript(script);
@@ -56,14 +74,18 @@ export function addEmptyPhoto({ sourceDirectory }: Target): Promise<void> {
   return writeFile(path.join(sourceDirectory, 'Camera', 'IMG_20261017_200114.jpg'), '');
 }
 
-/** Replaces each photo with a copy that has a trailing byte, and so is not backed up. */
+/** Replaces each photo with a copy that has random trailing bytes, and so is not backed up. */
 export async function replacePhotos(
   { sourceDirectory }: Target,
   relativePaths: string[],
+  extraByteCount: number,
 ): Promise<void> {
   for (const relativePath of relativePaths) {
     const filePath = path.join(sourceDirectory, relativePath);
-    await writeFile(filePath.replace(/\.jpg$/, '-2.jpg'), [await readFile(filePath), '\0']);
+    await writeFile(filePath.replace(/\.jpg$/, '-2.jpg'), [
+      await readFile(filePath),
+      randomBytes(extraByteCount),
+    ]);
     await rm(filePath);
   }
 }

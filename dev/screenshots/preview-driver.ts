@@ -5,6 +5,8 @@ import type { SimulatedPhone } from '../phone/simulated-phone';
 import type { PreviewBackend } from '../preview/preview-backend';
 
 const CONTROL_ROLES = ['tab', 'link', 'radio', 'checkbox', 'switch'] as const;
+const LONG_PRESS_DURATION_MS = 1500;
+const DRAG_STEP_COUNT = 20;
 const TILE_LABEL = /^(Photo|Video|Live Photo), /;
 
 /** Operates the page as a user does, and gives access to the stand-ins behind it. */
@@ -30,7 +32,7 @@ export class PreviewDriver {
         (locator, role) => locator.or(this.page.getByRole(role, { name: pattern })),
         this.page.getByRole('button', { name: pattern }),
       );
-      await controls.last().click();
+      await this.excludeCoveredScreens(controls).last().click();
     }
   }
 
@@ -52,10 +54,8 @@ export class PreviewDriver {
 
   /** Long-presses the first tile, then presses the others. */
   async selectTiles(firstIndex: number, ...otherIndexes: number[]): Promise<void> {
-    await this.locateTiles().nth(firstIndex).hover();
-    await this.page.mouse.down();
+    await this.locateTiles().nth(firstIndex).click({ delay: LONG_PRESS_DURATION_MS });
     await this.waitForText('1 selected');
-    await this.page.mouse.up();
     for (const index of otherIndexes) await this.pressTile(index);
   }
 
@@ -69,17 +69,18 @@ export class PreviewDriver {
   }
 
   async scrollToText(text: string): Promise<void> {
-    await this.locateText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await this.  private locateText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
   }
 
   /** Leaves the thumb pressed. */
   async dragScrubber(distance: number): Promise<void> {
-    await this.scrollBy(600);
+    const { mouse } = this.page;
     const thumb = this.page.getByRole('slider', { name: 'Date' });
+    await this.scrollBy(1);
     await thumb.hover();
-    await this.page.mouse.down();
-    const { x = 0, y = 0 } = (await thumb.boundingBox()) ?? {};
-    await this.page.mouse.move(x, y + distance, { steps: 4 });
+    await mouse.down();
+    const { x = 0, y = 0, width = 0 } = (await thumb.boundingBox()) ?? {};
+    await mouse.move(x + width / 2, y + distance, { steps: DRAG_STEP_COUNT });
   }
 
   async waitForText(text: string | RegExp): Promise<void> {
@@ -88,10 +89,15 @@ export class PreviewDriver {
 
   locateText(text: string | RegExp): Locator {
     const { page } = this;
-    return page.getByText(text).or(page.getByLabel(text)).filter({ visible: true }).first();
+    return this.excludeCoveredScreens(page.getByText(text).or(page.getByLabel(text))).first();
   }
 
   private locateTiles(): Locator {
-    return this.page.getByRole('button', { name: TILE_LABEL });
+    return this.excludeCoveredScreens(this.page.getByRole('button', { name: TILE_LABEL }));
+  }
+
+  /** A navigator keeps its other screens in the page, as inert elements. */
+  private excludeCoveredScreens(locator: Locator): Locator {
+    return locator.and(this.page.locator(':not([inert] *)')).filter({ visible: true });
   }
 }

@@ -80,10 +80,11 @@ async function runScenario(
       await act?.(driver);
       await driver.waitForText(expectedText);
       if (!sceneNames.includes(name)) continue;
-      await captureVariants(page, name, outputDirectory);
+      await captureVariants(driver, name, outputDirectory);
       console.log(`Saved ${name}`);
     }
   } catch (error) {
+    console.log(`Failed ${sceneName}`);
     problems.push(`${sceneName} was not reached: ${(error as Error).message}`);
     await page.screenshot({ path: path.join(outputDirectory, `${sceneName}.failed.png`) });
   } finally {

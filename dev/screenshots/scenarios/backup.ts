@@ -1,5 +1,6 @@
 import {
   addEmptyPhoto,
+  fillStorage,
   goOffline,
   PUSH_PATH,
   RATE_LIMIT,
@@ -12,7 +13,9 @@ import type { PreviewBackend } from '../../preview/preview-backend';
 import type { Scenario, Scene } from '../scenario';
 
 const STATUS_PATH = '/backup-status';
-const SLOW_UPLOAD_BYTES_PER_SECOND = 8_000;
+const SLOW_UPLOAD_BYTES_PER_SECOND = 60_000;
+/** Exceeds the loopback socket's buffers, which would report a smaller upload as sent at once. */
+const LARGE_PHOTO_BYTE_COUNT = 9_000_000;
 const RECENT_PHOTO_PATHS = [
   'Camera/snowy-range-at-twilight.jpg',
   'Camera/pika-with-leaves.jpg',
@@ -21,7 +24,7 @@ const RECENT_PHOTO_PATHS = [
 ];
 
 function addNewPhotos(backend: PreviewBackend): Promise<void> {
-  return replacePhotos(backend, RECENT_PHOTO_PATHS);
+  return replacePhotos(backend, RECENT_PHOTO_PATHS, 1);
 }
 
 /** The Timeline with the status chip, then the screen that the chip opens. */
@@ -58,7 +61,7 @@ export const BACKUP_SCENARIOS: Scenario[] = [
   {
     fixture: 'backedUp',
     arrange: async (backend) => {
-      await addNewPhotos(backend);
+      await replacePhotos(backend, RECENT_PHOTO_PATHS, LARGE_PHOTO_BYTE_COUNT);
       backend.server.traffic.setThrottle({ uploadBytesPerSecond: SLOW_UPLOAD_BYTES_PER_SECOND });
     },
     scenes: [
@@ -121,7 +124,7 @@ export const BACKUP_SCENARIOS: Scenario[] = [
     fixture: 'backedUp',
     arrange: async (backend) => {
       await addNewPhotos(backend);
-      backend.phone.fileStore.maxFreeByteCount = 0;
+      fillStorage(backend);
     },
     path: STATUS_PATH,
     scenes: [{ name: 'status-storage-low', expectedText: 'Free about' }],

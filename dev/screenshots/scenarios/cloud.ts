@@ -54,6 +54,14 @@ export const CLOUD_SCENARIOS: Scenario[] = [
         },
         expectedText: 'Info',
       },
+      {
+        name: 'trash-offline',
+        act: async (driver) => {
+          goOffline(driver);
+          await driver.pressControls(/^Back$/);
+        },
+        expectedText: 'Offline',
+      },
     ],
   },
   {
@@ -83,7 +91,11 @@ export const CLOUD_SCENARIOS: Scenario[] = [
     arrange: goOffline,
     path: '/cloud',
     scenes: [
-      { name: 'cloud-offline', expectedText: /62 items · / },
+      {
+        name: 'cloud-offline',
+        act: ({ page }) => page.getByTestId('thumbnail-unreachable').first().waitFor(),
+        expectedText: /62 items · /,
+      },
       {
         name: 'cloud-refresh-error',
         act: (driver) => {

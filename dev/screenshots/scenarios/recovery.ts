@@ -1,8 +1,10 @@
 import {
   ANY_PATH,
   deleteStoredFiles,
+  fillStorage,
   goOffline,
   goOnline,
+  refuseToSaveVideos,
   SERVER_ERROR,
   setFault,
 } from '../faults';
@@ -74,6 +76,7 @@ export const RECOVERY_SCENARIOS: Scenario[] = [
       {
         name: 'restore-stopped',
         act: async (driver) => {
+          fillStorage(driver);
           goOnline(driver);
           await driver.pressControls('Restore 62 items');
         },
@@ -108,7 +111,10 @@ export const RECOVERY_SCENARIOS: Scenario[] = [
       },
       {
         name: 'restore-failed',
-        act: (driver) => driver.pressControls(/^Back$/, 'Restore to', /^Restore \d+ items/),
+        act: async (driver) => {
+          refuseToSaveVideos(driver);
+          await driver.pressControls(/^Back$/, 'Restore to', /^Restore \d+ items/);
+        },
         expectedText: "couldn't be restored",
       },
     ],
@@ -151,6 +157,11 @@ export const RECOVERY_SCENARIOS: Scenario[] = [
           await driver.pressControls('Resume');
         },
         expectedText: "You're offline",
+      },
+      {
+        name: 'verify-cellular',
+        act: ({ phone }) => phone.networkMonitor.setConnectionType('cellular'),
+        expectedText: 'Use cellular',
       },
       {
         name: 'verify-stopped',

@@ -64,6 +64,22 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
   },
   {
     fixture: 'signedIn',
+    path: '/settings',
+    expectedConsoleOutput: /no such table/,
+    scenes: [
+      {
+        name: 'screen-error',
+        act: async (driver) => {
+          await driver.waitForText('not backed up');
+          await executeSql(driver, 'DROP TABLE damaged_files');
+          await driver.pressControls('Verify backup');
+        },
+        expectedText: 'Something went wrong',
+      },
+    ],
+  },
+  {
+    fixture: 'signedIn',
     path: '/no-such-route',
     scenes: [{ name: 'not-found', expectedText: 'Nothing at this link' }],
   },

@@ -33,7 +33,7 @@ export const TIMELINE_SCENARIOS: Scenario[] = [
       {
         name: 'timeline-scrubber',
         act: (driver) => driver.dragScrubber(260),
-        expectedText: 'May 2026',
+        expectedText: /^Date$/,
       },
     ],
   },

@@ -1,7 +1,18 @@
+import { copyFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { PreviewBackend } from '../../preview/preview-backend';
 import { ANY_PATH, goOffline, goOnline, SERVER_ERROR, setFault, STALL } from '../faults';
 import type { Scenario } from '../scenario';
 
 const VIDEO_TILE = /^Video, 14 seconds/;
+
+function addLivePhotoMotion({ sourceDirectory }: PreviewBackend): Promise<void> {
+  return copyFile(
+    path.join(sourceDirectory, 'Pets', 'white-dog-resting.mp4'),
+    path.join(sourceDirectory, 'Camera', 'pika-with-leaves.mov'),
+  );
+}
 
 export const VIEWER_SCENARIOS: Scenario[] = [
   {
@@ -14,9 +25,16 @@ export const VIEWER_SCENARIOS: Scenario[] = [
         expectedText: 'summit-sunset.jpg',
       },
       {
-        name: 'viewer-video',
+        name: 'viewer-toast',
         act: async (driver) => {
           await driver.dismissSheet();
+          await driver.pressControls('Add to album', 'India');
+        },
+        expectedText: 'Added to India',
+      },
+      {
+        name: 'viewer-video',
+        act: async (driver) => {
           await driver.pressControls(/^Back$/, VIDEO_TILE);
           await driver.waitForText('0:01');
           await driver.pressControls('Pause');
@@ -26,10 +44,21 @@ export const VIEWER_SCENARIOS: Scenario[] = [
     ],
   },
   {
+    fixture: 'signedIn',
+    arrange: addLivePhotoMotion,
+    scenes: [
+      { name: 'viewer-live-photo', act: (driver) => driver.pressTile(3), expectedText: /^Live$/ },
+    ],
+  },
+  {
     fixture: 'newPhone',
     path: '/cloud',
     scenes: [
-      { name: 'cloud-new-phone', expectedText: VIDEO_TILE },
+      {
+        name: 'cloud-new-phone',
+        act: ({ page }) => page.locator('img[src*="/phone/files/"]').nth(11).waitFor(),
+        expectedText: VIDEO_TILE,
+      },
       {
         name: 'viewer-loading',
         act: async (driver) => {
