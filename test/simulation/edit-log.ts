@@ -40,6 +40,10 @@ export class EditLog {
     const earlierEdits = new Set(
       edit.isLimitedToTile ? ownEdits.filter(({ itemId }) => itemId === edit.itemId) : knownEdits,
     );
+    // A waiting edit that is cancelled no longer replaces the edits before it.
+    for (const other of earlierEdits) {
+      if (edit.isLimitedToTile && other.key === edit.key) other.isCertain = false;
+    }
     const trackedEdit = { ...edit, isCertain: false, isSent: false, earlierEdits };
     this.edits.push(trackedEdit);
     return trackedEdit;
