@@ -6,6 +6,7 @@ import {
   launchBackedUpPhone,
   relaunchApp,
   type TestApp,
+  launchSignedInApp,
 } from '../support/launch-app';
 import { listBadges, listFileNames, readEntries } from '../support/read-library';
 
@@ -174,4 +175,17 @@ test('clears a token that outlived a reinstall', async () => {
   await createTestApp({ services: app.services });
 
   expect(app.services.secureStore.items.has('tokens')).toBe(false);
+});
+
+test('ignores a saved rate limit after the clock is set back by a year', async () => {
+  const app = await launchSignedInApp();
+  const { clock, codeHost } = app.services;
+  const resetAtMs = clock.getTimeMs() + 60_000;
+  codeHost.failNextOperation('getHeadId', new CodeHostError('rateLimited', 'Limit', { resetAtMs }));
+  await app.cloudLibrary.refresh();
+
+  clock.setTime(clock.getTimeMs() - 365 * 86_400_000);
+  const relaunchedApp = await relaunchApp(app);
+
+  expect(relaunchedApp.access.state.getState().rateLimitedUntilMs).toBeNull();
 });

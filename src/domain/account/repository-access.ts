@@ -71,7 +71,8 @@ export class RepositoryAccess {
     this.endRateLimit();
     this.state.setState({ isUnauthorized: false, repositoryProblem: null });
     const resetAtMs = await storedResetTime.read(this.options.database);
-    if (resetAtMs > this.options.clock.getTimeMs()) this.startRateLimit(resetAtMs, true);
+    const remainingMs = resetAtMs - this.options.clock.getTimeMs();
+    if (remainingMs > 0 && remainingMs <= MAX_RATE_LIMIT_MS) this.startRateLimit(resetAtMs, true);
   }
 
   /** Runs reads, or `stageFiles`. */
