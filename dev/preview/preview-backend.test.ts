@@ -7,6 +7,7 @@ import { WebSocket } from 'ws';
 
 import { AbortError } from '../../src/domain/ports/abort-error';
 import { AssetNotFoundError } from '../../src/domain/ports/media-library';
+import { findFreePort } from '../loopback-server';
 import { PHONE_PATHS } from './bridge/protocol';
 import { PhoneConnection } from './browser/phone-connection';
 import { PreviewBackend } from './preview-backend';
@@ -31,7 +32,8 @@ beforeEach(async () => {
   dataDirectory = await mkdtemp(path.join(tmpdir(), 'preview-backend-'));
   const sourceDirectory = path.join(dataDirectory, 'library');
   await mkdir(sourceDirectory);
-  const bundle = { exportDirectory: sourceDirectory };
+  // No test requests the page itself, so nothing needs to listen there.
+  const bundle = { metroOrigin: `http://127.0.0.1:${await findFreePort()}` };
   backend = await PreviewBackend.start({ bundle, dataDirectory, sourceDirectory });
   connection = await connectPage();
 });

@@ -23,6 +23,7 @@ export class PreviewWebServer {
     private readonly phone: SimulatedPhone,
     private readonly bundle: WebBundle,
   ) {
+    const proxy = createProxyServer({ target: bundle.metroOrigin });
     const app = express()
       .use((request, response, next) => {
         if (this.isOwnRequest(request)) next();
@@ -30,7 +31,7 @@ export class PreviewWebServer {
       })
       .use(createPhoneRouter(phone))
       .use(createFrameRouter(phone))
-      .use(createBundleRouter(bundle));
+      .use((request, response) => proxy.web(request, response));
     server.httpServer.on('request', app);
     server.httpServer.on('upgrade', (request, socket, head) =>
       this.upgradeConnection(request, socket, head),
@@ -56,22 +57,9 @@ export class PreviewWebServer {
         void this.session?.close();
         this.session = new PhoneSession(webSocket, this.phone);
       });
-    } else if ('metroOrigin' in this.bundle) {
+    } else {
       // The page reports a failure of Metro's hot-reload socket itself.
       proxyUpgrade(this.bundle.metroOrigin, request, socket, head).catch(() => socket.destroy());
-    } else {
-      socket.destroy();
     }
   }
-}
-
-function createBundleRouter(bundle: WebBundle): express.Router {
-  const router = express.Router();
-  if ('metroOrigin' in bundle) {
-    const proxy = createProxyServer({ target: bundle.metroOrigin });
-    return router.use((request, response) => proxy.web(request, response));
-  }
-  return router
-    .use(express.static(bundle.exportDirectory, { dotfiles: 'allow' }))
-    .use((_request, response) => response.sendFile('index.html', { root: bundle.exportDirectory }));
 }

@@ -18,10 +18,11 @@ const EXPO_ENVIRONMENT = {
 };
 
 /** Where the dev entry's page and scripts come from. Any number of previews can share one. */
-export type WebBundle = { metroOrigin: string } | { exportDirectory: string };
-
-interface MetroProcess {
+export interface WebBundle {
   metroOrigin: string;
+}
+
+interface MetroProcess extends WebBundle {
   close(): Promise<void>;
 }
 
