@@ -10,6 +10,7 @@ import type { RestoreScope } from '../../domain/restore/queue/list-scope-items';
 import { BackHeader } from '../../ui/back-header';
 import { DelayedSpinner } from '../../ui/delayed-spinner';
 import { EmptyState } from '../../ui/empty-state';
+import { LoadErrorState } from '../../ui/load-error-state';
 import { Screen } from '../../ui/screen';
 import { describeFailure } from '../shell/describe-failure';
 import { useApp } from '../shell/use-app';
@@ -56,14 +57,7 @@ export function RestorePlanView({ scope, onStart }: RestorePlanViewProps): React
       );
     }
     if (isError) {
-      return (
-        <EmptyState
-          icon={CircleAlert}
-          tone="error"
-          title="Couldn't prepare the restore"
-          actions={[{ label: 'Try again', onPress: () => void refetch() }]}
-        />
-      );
+      return <LoadErrorState title="Couldn't prepare the restore" onRetry={refetch} />;
     }
     if (!plan) return <DelayedSpinner shouldFill />;
     if (plan.onPhoneItemCount > 0) {
