@@ -1,4 +1,4 @@
-import { File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { FileMode, Paths, type File, type FileHandle } from 'expo-file-system';
 
 import type { DigestAlgorithm } from '../../domain/ports/cryptography';
 import type { ByteRange, FileStore } from '../../domain/ports/file-store';

@@ -78,7 +78,7 @@ export class QueueRunner {
   }
 
   private async executeRun(run: BackupRun): Promise<void> {
-    const { appLifecycle, clock } = this.options.context.services;
+    const { appLifecycle } = this.options.context.services;
     let rejection: { error: unknown } | null = null;
     appLifecycle.setKeepAwake(KEEP_AWAKE_TAG, true);
     try {

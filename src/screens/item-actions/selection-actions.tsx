@@ -4,7 +4,6 @@ import FolderMinus from 'lucide-react-native/icons/folder-minus';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
-import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactElement } from 'react';
