@@ -111,8 +111,9 @@ export function SelectionActions({
     ...action,
     label: barLabel ?? action.label,
   }));
-  if (menuActions.length > 0)
+  if (menuActions.length > 0) {
     barActions.push({ icon: Ellipsis, label: 'More', onPress: () => setIsMenuOpen(true) });
+  }
 
   return (
     <>

@@ -35,7 +35,7 @@ export function VideoOverlay({
     useShallow(({ positionSec, ...state }) => state),
   );
 
-  if (failure)
+  if (failure) {
     return (
       <LoadFailure
         title="Couldn't play this video"
@@ -43,6 +43,7 @@ export function VideoOverlay({
         onRetry={() => playback.play()}
       />
     );
+  }
   if (download && playback.item.assetId === null) {
     const { transferredByteCount, totalByteCount } = download;
     return (
