@@ -69,7 +69,7 @@ export class PreviewDriver {
   }
 
   async scrollToText(text: string): Promise<void> {
-    await this.  private locateText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await this.locateText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
   }
 
   /** Leaves the thumb pressed. */
@@ -87,7 +87,7 @@ export class PreviewDriver {
     await this.locateText(text).waitFor();
   }
 
-  locateText(text: string | RegExp): Locator {
+  private locateText(text: string | RegExp): Locator {
     const { page } = this;
     return this.excludeCoveredScreens(page.getByText(text).or(page.getByLabel(text))).first();
   }

@@ -32,7 +32,10 @@ export const CLOUD_SCENARIOS: Scenario[] = [
       },
       {
         name: 'trash',
-        act: (driver) => driver.pressControls('Settings', 'Trash'),
+        act: async (driver) => {
+          await driver.pressControls('Settings', 'Trash');
+          await driver.page.getByText('Undo').waitFor({ state: 'hidden' });
+        },
         expectedText: 'never empties',
       },
       {
