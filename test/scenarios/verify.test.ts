@@ -223,3 +223,33 @@ describe('a change during a check', () => {
     expect(report).toMatchObject({ damagedItemCount: 0 });
   });
 });
+
+describe('damage that a download found while automatic backup is off', () => {
+  async function launchWithDamage(): Promise<TestApp> {
+    const app = await launchBackedUpPhone(createPhotoInputs(1));
+    await app.settings.updateSettings({ autoBackup: false });
+    await app.backup.pause();
+    deleteMediaFile(app);
+    const { hash } = getEntry(app, FILE_NAME);
+    await app.cloudLibrary.index.markDamaged([
+      { item_hash: hash, file_hash: hash, problem: 'missing' },
+    ]);
+    return app;
+  }
+
+  test('is not listed as queued', async () => {
+    const app = await launchWithDamage();
+
+    const items = await app.verifier.queryDamagedItems(10).load();
+
+    expect(items).toMatchObject([{ isOnPhone: true, isQueued: false }]);
+  });
+
+  test('is listed as queued after a check', async () => {
+    const app = await launchWithDamage();
+
+    await runCheck(app, 'quick');
+
+    expect(await app.verifier.queryDamagedItems(10).load()).toMatchObject([{ isQueued: true }]);
+  });
+});

@@ -107,7 +107,7 @@ export class BackupVerifier implements Worker {
   queryDamagedItems(limit: number): LiveQuery<DamagedItem[]> {
     return {
       key: ['damagedItems', limit],
-      tables: ['damaged_files', 'cloud_items', 'phone_items'],
+      tables: ['damaged_files', 'cloud_items', 'phone_items', 'upload_jobs'],
       load: () => listDamagedItems(this.context.database, limit),
     };
   }

@@ -111,10 +111,15 @@ export function describeReport(
   };
 }
 
-export function describeDamage({ problem, isThumbnailOnly, isOnPhone }: DamagedItem): string {
-  const subject = isThumbnailOnly ? 'Only the preview' : 'The file';
-  const remedy = isOnPhone
-    ? 'Queued to upload again from this phone.'
+function describeRemedy({ isOnPhone, isQueued }: DamagedItem): string {
+  if (isQueued) return 'Queued to upload again from this phone.';
+  return isOnPhone
+    ? 'Run a check to upload it again from this phone.'
     : 'Run this check on a phone that has the original.';
-  return `${subject} is ${problem === 'missing' ? 'missing' : 'damaged'}. ${remedy}`;
+}
+
+export function describeDamage(item: DamagedItem): string {
+  const subject = item.isThumbnailOnly ? 'Only the preview' : 'The file';
+  const problem = item.problem === 'missing' ? 'missing' : 'damaged';
+  return `${subject} is ${problem}. ${describeRemedy(item)}`;
 }

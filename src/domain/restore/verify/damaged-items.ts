@@ -11,19 +11,24 @@ export interface DamagedItem {
   /** Whether only the preview is affected. */
   isThumbnailOnly: boolean;
   isOnPhone: boolean;
+  /** False for damage that a download found while automatic backup is off, until a check runs. */
+  isQueued: boolean;
 }
 
 interface DamagedItemRow extends Pick<DamagedFileRow, 'item_hash' | 'problem'> {
   file_name: string;
   is_thumbnail_only: SqlBoolean;
   is_on_phone: SqlBoolean;
+  is_queued: SqlBoolean;
 }
 
 // `cross join` makes SQLite start from the few damaged files, not from every item.
 const DAMAGED_ITEMS = `
   select damage.item_hash, cloud.file_name, min(damage.problem) as problem,
     count(damage.file_hash) = 0 as is_thumbnail_only,
-    exists (select 1 from phone_items where item_hash = damage.item_hash) as is_on_phone
+    exists (select 1 from phone_items where item_hash = damage.item_hash) as is_on_phone,
+    exists (select 1 from phone_items phone cross join upload_jobs job on job.id = phone.id
+            where phone.item_hash = damage.item_hash) as is_queued
   from damaged_files damage cross join cloud_items cloud on cloud.id = damage.item_hash
   where cloud.visibility != 'deleted' group by damage.item_hash`;
 
@@ -42,6 +47,7 @@ export async function listDamagedItems(
     problem: row.problem,
     isThumbnailOnly: row.is_thumbnail_only === 1,
     isOnPhone: row.is_on_phone === 1,
+    isQueued: row.is_queued === 1,
   }));
 }
 
