@@ -25,3 +25,8 @@ export interface Scenario {
   expectedConsoleOutput?: RegExp;
   scenes: Scene[];
 }
+
+/** Gives the callbacks in `scenarios` their types. */
+export function defineScenarios(scenarios: Scenario[]): Scenario[] {
+  return scenarios;
+}

@@ -1,7 +1,7 @@
 import { goOffline } from '../faults';
-import type { Scenario } from '../scenario';
+import { defineScenarios } from '../scenario';
 
-export const ALBUM_SCENARIOS: Scenario[] = [
+export const ALBUM_SCENARIOS = defineScenarios([
   {
     fixture: 'backedUp',
     path: '/albums',
@@ -137,4 +137,4 @@ export const ALBUM_SCENARIOS: Scenario[] = [
       },
     ],
   },
-];
+]);

@@ -10,7 +10,7 @@ import {
   stallScans,
 } from '../faults';
 import type { PreviewBackend } from '../../preview/preview-backend';
-import type { Scenario, Scene } from '../scenario';
+import { defineScenarios, type Scenario, type Scene } from '../scenario';
 
 const STATUS_PATH = '/backup-status';
 const SLOW_UPLOAD_BYTES_PER_SECOND = 60_000;
@@ -56,7 +56,7 @@ function createRepositoryScenario(
   };
 }
 
-export const BACKUP_SCENARIOS: Scenario[] = [
+export const BACKUP_SCENARIOS = defineScenarios([
   { fixture: 'signedIn', scenes: createStatusScenes('pending', '62 new', 'not backed up') },
   {
     fixture: 'backedUp',
@@ -191,4 +191,4 @@ export const BACKUP_SCENARIOS: Scenario[] = [
       server.repositories.open().commitFiles('Upgrade', { 'manifest.json': '{"version":99}' }),
     'newer version',
   ),
-];
+]);

@@ -7,9 +7,9 @@ import {
   setFault,
   STALL,
 } from '../faults';
-import type { Scenario } from '../scenario';
+import { defineScenarios } from '../scenario';
 
-export const CLOUD_SCENARIOS: Scenario[] = [
+export const CLOUD_SCENARIOS = defineScenarios([
   {
     fixture: 'backedUp',
     path: '/cloud',
@@ -156,4 +156,4 @@ export const CLOUD_SCENARIOS: Scenario[] = [
       },
     ],
   },
-];
+]);

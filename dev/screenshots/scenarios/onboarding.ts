@@ -1,6 +1,6 @@
 import { ANY_PATH, goOffline, goOnline, setFault, STALL } from '../faults';
 import type { PreviewDriver } from '../preview-driver';
-import type { Scenario } from '../scenario';
+import { defineScenarios } from '../scenario';
 
 const WAITING_TEXT = 'Waiting for approval';
 
@@ -10,7 +10,7 @@ async function approveSignIn(driver: PreviewDriver): Promise<void> {
   driver.server.authorization.approveCode();
 }
 
-export const ONBOARDING_SCENARIOS: Scenario[] = [
+export const ONBOARDING_SCENARIOS = defineScenarios([
   {
     fixture: 'signedOut',
     scenes: [
@@ -145,4 +145,4 @@ export const ONBOARDING_SCENARIOS: Scenario[] = [
       },
     ],
   },
-];
+]);

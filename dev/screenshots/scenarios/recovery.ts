@@ -8,11 +8,11 @@ import {
   SERVER_ERROR,
   setFault,
 } from '../faults';
-import type { Scenario } from '../scenario';
+import { defineScenarios } from '../scenario';
 
 const SLOW_DOWNLOAD = { downloadBytesPerSecond: 150_000 };
 
-export const RECOVERY_SCENARIOS: Scenario[] = [
+export const RECOVERY_SCENARIOS = defineScenarios([
   {
     fixture: 'newPhone',
     arrange: ({ phone }) => (phone.fileStore.maxFreeByteCount = 41_300_000_000),
@@ -173,4 +173,4 @@ export const RECOVERY_SCENARIOS: Scenario[] = [
       },
     ],
   },
-];
+]);

@@ -1,7 +1,7 @@
 import { executeSql } from '../faults';
-import type { Scenario } from '../scenario';
+import { defineScenarios } from '../scenario';
 
-export const SETTINGS_SCENARIOS: Scenario[] = [
+export const SETTINGS_SCENARIOS = defineScenarios([
   {
     fixture: 'backedUp',
     path: '/settings',
@@ -93,4 +93,4 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
     arrange: (backend) => executeSql(backend, 'PRAGMA user_version = 999'),
     scenes: [{ name: 'launch-error', expectedText: "Couldn't open your library" }],
   },
-];
+]);

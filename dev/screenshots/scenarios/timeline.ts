@@ -1,8 +1,8 @@
 import { failScans, stallScans } from '../faults';
 import { emptyPhoneLibrary } from '../fixtures';
-import type { Scenario } from '../scenario';
+import { defineScenarios } from '../scenario';
 
-export const TIMELINE_SCENARIOS: Scenario[] = [
+export const TIMELINE_SCENARIOS = defineScenarios([
   {
     fixture: 'backedUp',
     scenes: [
@@ -136,4 +136,4 @@ export const TIMELINE_SCENARIOS: Scenario[] = [
       },
     ],
   },
-];
+]);

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { PreviewBackend } from '../../preview/preview-backend';
 import { ANY_PATH, goOffline, goOnline, SERVER_ERROR, setFault, STALL } from '../faults';
-import type { Scenario } from '../scenario';
+import { defineScenarios } from '../scenario';
 
 const VIDEO_TILE = /^Video, 14 seconds/;
 
@@ -14,7 +14,7 @@ function addLivePhotoMotion({ sourceDirectory }: PreviewBackend): Promise<void> 
   );
 }
 
-export const VIEWER_SCENARIOS: Scenario[] = [
+export const VIEWER_SCENARIOS = defineScenarios([
   {
     fixture: 'backedUp',
     scenes: [
@@ -36,8 +36,9 @@ export const VIEWER_SCENARIOS: Scenario[] = [
         name: 'viewer-video',
         act: async (driver) => {
           await driver.pressControls(/^Back$/, VIDEO_TILE);
-          await driver.waitForText('0:01');
-          await driver.pressControls('Pause');
+          await driver.page.waitForFunction(() => document.querySelector('video')?.currentTime);
+          // The Pause button hides after 3 s, which a slow machine misses. The background also pauses.
+          driver.phone.appLifecycle.setInForeground(false);
         },
         expectedText: /^Play$/,
       },
@@ -101,4 +102,4 @@ export const VIEWER_SCENARIOS: Scenario[] = [
       },
     ],
   },
-];
+]);
