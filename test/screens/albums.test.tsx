@@ -138,6 +138,26 @@ describe('name sheet', () => {
 });
 
 describe('Album Detail', () => {
+  test.each([
+    ['wifi', 1],
+    ['cellular', 0],
+  ] as const)(
+    'on %s, shows %i full-size covers from the cloud',
+    async (connectionType, expectedCount) => {
+      const app = await createBackedUpPhone(PHOTOS, (phone) =>
+        createAlbum(phone, 'Zürich', PHOTOS),
+      );
+      const { mediaLibrary, networkMonitor } = app.services;
+      for (const { id } of await mediaLibrary.listAssets()) mediaLibrary.removeAsset(id);
+      networkMonitor.setConnectionType(connectionType);
+      await renderSettled(app, '/albums');
+
+      await pressAndSettle(app, /^Zürich, /);
+
+      expect(screen.queryAllByTestId('album-cover-image')).toHaveLength(expectedCount);
+    },
+  );
+
   test('shows only the members', async () => {
     await renderAlbum([BEACH, FOREST]);
 

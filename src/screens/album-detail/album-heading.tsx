@@ -2,12 +2,15 @@ import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { LibraryItem } from '../../domain/library/library-item';
+import { isTransferAllowed } from '../../domain/settings/settings-store';
 import { AppText } from '../../ui/app-text';
 import { durationsMs, radii, spacing } from '../../ui/theme/tokens';
 import { useContentWidth } from '../../ui/use-content-width';
 import { ItemThumbnail } from '../media-grid/item-thumbnail';
+import { useApp } from '../shell/use-app';
 import { useLibrary } from '../shell/use-library';
 
 const COVER_ASPECT_RATIO = 3 / 2;
@@ -52,13 +55,20 @@ export function AlbumHeading({ name, caption, cover }: AlbumHeadingProps): React
  */
 function FullImage({ item }: { item: LibraryItem }): ReactElement | null {
   const { isDemo, mediaSources } = useLibrary();
+  const { connection, settings } = useApp();
+  const connectionType = useStore(connection, (state) => state.connectionType);
+  const isDownloadAllowed = useStore(settings.state, (state) =>
+    isTransferAllowed(connectionType, state),
+  );
   const { data: source } = useQuery({
     queryKey: ['albumCover', isDemo, item.id, item.thumbBlobId],
     queryFn: ({ signal }) => mediaSources.loadImage(item, { signal }),
+    enabled: isDemo || item.assetId !== null || isDownloadAllowed,
   });
   if (source === undefined) return null;
   return (
     <Image
+      testID="album-cover-image"
       source={source}
       contentFit="cover"
       cachePolicy="memory"
