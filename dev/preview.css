@@ -1,6 +1,6 @@
 /*
- * Navigators hide a covered screen with `display: none`. FlashList then measures 0 × 0 and mounts
- * every cell, which freezes the page.
+ * Navigators hide a covered screen with `display: none`, so its lists measure 0 × 0. On a phone,
+ * a covered screen keeps its layout.
  */
 #root div[style*='display: none'] {
   display: flex !important;

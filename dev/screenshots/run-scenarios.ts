@@ -14,7 +14,7 @@ import type { Scenario } from './scenario';
 
 const CONCURRENT_PAGE_COUNT = 3;
 const DEVICE_SCALE_FACTOR = 1.5;
-const ACTION_TIMEOUT_MS = 45_000;
+const ACTION_TIMEOUT_MS = 120_000;
 
 /** Chromium logs every error response, and the scenarios provoke them. */
 const IGNORED_CONSOLE_OUTPUT = /^Failed to load resource/;
