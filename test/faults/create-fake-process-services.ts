@@ -3,7 +3,7 @@ import type { FakeCodeHostServer } from '../fakes/code-host/fake-code-host-serve
 import { FakeCodeHost } from '../fakes/fake-code-host';
 import type { KillableProcess } from './killable-process';
 
-/** The services of one launch on `phone`, with a fake code host whose requests end with `process`. */
+/** The services of one launch on `phone`. The fake code host's requests end with `process`. */
 export function createFakeProcessServices(
   process: KillableProcess,
   phone: Omit<Services, 'codeHost'>,

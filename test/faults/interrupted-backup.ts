@@ -4,7 +4,8 @@ import type { Services } from '../../src/domain/ports/services';
 import type { StorageLimits } from '../../src/domain/storage-limits';
 import type { FakeMediaLibrary } from '../fakes/fake-media-library';
 import { createCatalogAsset, SMALL_LIMITS } from '../simulation/media-catalog';
-import { computeSha256, type RepositoryOracle } from '../simulation/repository-oracle';
+import type { RepositoryOracle } from '../simulation/repository-oracle';
+import { computeSha256 } from '../support/compute-sha256';
 
 /** The first item fills the tree, so that the next ones go into an archive. */
 export const BACKUP_LIMITS: StorageLimits = { ...SMALL_LIMITS, maxTreeMediaByteCount: 1 };

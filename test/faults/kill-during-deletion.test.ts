@@ -1,7 +1,8 @@
 import type { App } from '../../src/domain/create-app';
 import { createTestServices, type TestServices } from '../fakes/create-test-services';
 import { createCatalogAsset } from '../simulation/media-catalog';
-import { computeSha256, RepositoryOracle } from '../simulation/repository-oracle';
+import { RepositoryOracle } from '../simulation/repository-oracle';
+import { computeSha256 } from '../support/compute-sha256';
 import { launchSignedInApp } from '../support/launch-app';
 import { listItems } from '../support/read-library';
 import { listPhoneFiles, runRestore } from '../support/restore-fixtures';

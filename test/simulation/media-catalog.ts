@@ -20,7 +20,7 @@ export const CATALOG_SIZE = 16;
 
 const BOX_HEADER_BYTE_COUNT = 8;
 const PHOTO_BYTE_COUNT = 2000;
-/** By catalog index: one for an archive, one for the tree or an asset, an asset, and a split file. */
+/** By catalog index: an archived file, a tree file or asset, an asset, and a split file. */
 const VIDEO_BYTE_COUNTS = new Map([
   [3, 1500],
   [7, 3000],

@@ -1,6 +1,6 @@
 import type { FakeMediaLibrary } from '../fakes/fake-media-library';
 import { createCatalogAsset, createCatalogEdit, isCatalogVideo } from './media-catalog';
-import { computeSha256 } from './repository-oracle';
+import { computeSha256 } from '../support/compute-sha256';
 
 export interface AssetVersion {
   modifiedAtMs: number;

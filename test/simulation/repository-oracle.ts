@@ -1,13 +1,8 @@
-import { createHash } from 'node:crypto';
-
 import type { Album } from '../../src/domain/cloud-library/index-files';
 import type { ManifestEntry, StoredFile } from '../../src/domain/cloud-library/manifest-entry';
 import type { FakeRepository } from '../fakes/code-host/fake-repository';
+import { computeSha256 } from '../support/compute-sha256';
 import { assertEqual, InvariantError } from './invariant-error';
-
-export function computeSha256(bytes: Uint8Array): string {
-  return createHash('sha256').update(bytes).digest('hex');
-}
 
 export function listRecordFiles(record: ManifestEntry): StoredFile[] {
   return [record, ...(record.resources ?? [])];
