@@ -161,3 +161,18 @@ test('adds a phone item to each album that it waits for, after its upload', asyn
   expect(itemHashes).toHaveLength(1);
   expect(readAlbums(codeHostServer)).toMatchObject([{ itemHashes }, { itemHashes }]);
 });
+
+test('deletes an item that is still shown in the trash after its restore failed to show', async () => {
+  const { app, server } = await launchWithAlbum();
+  app.services.networkMonitor.setConnectionType('offline');
+  await app.editor.moveToTrash([itemIds[0]]);
+  const at = new Date(app.services.clock.getTimeMs()).toISOString();
+  const unshownEdit = { type: 'restoreFromTrash', hashes: [entries[0].hash], at };
+  await app.cloudLibrary.pendingEdits.addEdit(unshownEdit);
+
+  await app.editor.deletePermanently([itemIds[0]]);
+  app.services.networkMonitor.setConnectionType('wifi');
+  await app.waitUntilIdle();
+
+  expect(readEntries(server).filter((entry) => entry.deletedAt)).toHaveLength(1);
+});

@@ -176,14 +176,10 @@ export class LibraryEditor {
    * The phone's copy of a trashed item is still on the Timeline, and the user expects to see it.
    */
   private async restoreTrashedHashes(hashes: string[]): Promise<void> {
-    const { cloudLibrary, database } = this.context;
-    const trashedRows = await database.selectRows<{ id: string }>(
-      `select id from cloud_items where id in ${JSON_LIST} and +visibility = 'trashed'`,
-      [JSON.stringify(hashes)],
-    );
-    if (trashedRows.length === 0) return;
-    const fields = { hashes: trashedRows.map(({ id }) => id), at: this.createTimestamp() };
-    await cloudLibrary.addEdit({ type: 'restoreFromTrash', ...fields });
+    const trashedHashes = await this.listShownTrashedHashes(hashes);
+    if (trashedHashes.length === 0) return;
+    const fields = { hashes: trashedHashes, at: this.createTimestamp() };
+    await this.context.cloudLibrary.addEdit({ type: 'restoreFromTrash', ...fields });
   }
 
   private async includeHashes(albumId: string | null, hashes: string[]): Promise<void> {
@@ -215,9 +211,27 @@ export class LibraryEditor {
       }
       if (type === 'deleteItems') {
         await database.executeStatements([createDeleteStatement('upload_jobs', assetIds)]);
+        await this.undoUnshownRestores(hashes);
       }
       await cloudLibrary.addEdit({ type, hashes, at: this.createTimestamp() });
     });
+  }
+
+  /** A restore that was saved but not shown, after a failed write, would void a later deletion. */
+  private async undoUnshownRestores(hashes: string[]): Promise<void> {
+    const restoredEntries = (await this.loadEntries(hashes)).filter((entry) => !entry.trashedAt);
+    const staleHashes = await this.listShownTrashedHashes(restoredEntries.map(({ hash }) => hash));
+    if (staleHashes.length === 0) return;
+    const at = this.createTimestamp();
+    await this.context.cloudLibrary.addEdit({ type: 'trash', hashes: staleHashes, at });
+  }
+
+  private async listShownTrashedHashes(hashes: string[]): Promise<string[]> {
+    const rows = await this.context.database.selectRows<{ id: string }>(
+      `select id from cloud_items where id in ${JSON_LIST} and +visibility = 'trashed'`,
+      [JSON.stringify(hashes)],
+    );
+    return rows.map(({ id }) => id);
   }
 
   /** The records as the user sees them, with the pending edits applied. */
